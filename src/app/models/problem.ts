@@ -1,0 +1,22 @@
+export type ProblemKind =
+  'unreadable' | 'storage' | 'damaged' | 'newer' | 'conflict' | 'gone' | 'permission';
+
+/** A failure that the app expects, with a message written for the musician. */
+export class Problem extends Error {
+  constructor(
+    readonly kind: ProblemKind,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Keeps a Problem as it is, and wraps any other error as one of the given kind. */
+export function asProblem(error: unknown, kind: ProblemKind, message: string): Problem {
+  return error instanceof Problem ? error : new Problem(kind, message, { cause: error });
+}
