@@ -1,0 +1,98 @@
+import { Injectable } from '@angular/core';
+import { Capacitor } from '@capacitor/core';
+import { Directory, type FileInfo, Filesystem } from '@capacitor/filesystem';
+import { asProblem } from '../../models/problem';
+
+/** Bytes cross to the native side as base64, so a large file goes in pieces. */
+const CHUNK_BYTES = 3 * 1024 * 1024;
+
+export const WRITE_FAILED = 'The storage is full or could not be written to.';
+
+function isMissing(error: unknown): boolean {
+  const { code, message } = error as { code?: string; message?: string };
+  return (
+    code === 'OS-PLUG-FILE-0008' || /^(?:File|Folder|Entry) does not exist/.test(message ?? '')
+  );
+}
+
+/** Only the plugin's own word that nothing is there counts as missing. */
+async function unlessMissing<T>(call: Promise<T>): Promise<T | null> {
+  try {
+    return await call;
+  } catch (error) {
+    if (isMissing(error)) return null;
+    throw error;
+  }
+}
+
+function toBase64(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve((reader.result as string).split(',')[1] ?? '');
+    reader.onerror = () => reject(new Error('The data could not be read.'));
+    reader.readAsDataURL(blob);
+  });
+}
+
+/** Reads a file that the app or one of its plugins holds on the phone. */
+export async function readNativeFile(uri: string): Promise<Blob> {
+  const response = await fetch(Capacitor.convertFileSrc(uri), { cache: 'no-store' });
+  if (response.status >= 400) throw new Error(`The file could not be opened (${response.status}).`);
+  return response.blob();
+}
+
+/** Files as Blobs under relative paths, the same in a browser and on a phone. */
+abstract class FileStore {
+  protected abstract readonly directory: Directory;
+
+  async read(path: string): Promise<Blob | null> {
+    const file = { path, directory: this.directory };
+    if (Capacitor.isNativePlatform()) {
+      const found = await unlessMissing(Filesystem.stat(file));
+      return found && readNativeFile(found.uri);
+    }
+    const found = await unlessMissing(Filesystem.readFile(file));
+    return found && (found.data instanceof Blob ? found.data : new Blob([found.data]));
+  }
+
+  /** A browser over its quota reports success and stores nothing, so each write is confirmed. */
+  async write(path: string, data: Blob): Promise<void> {
+    const file = { path, directory: this.directory };
+    try {
+      if (Capacitor.isNativePlatform()) {
+        const chunk = (start: number) => toBase64(data.slice(start, start + CHUNK_BYTES));
+        await Filesystem.writeFile({ ...file, data: await chunk(0), recursive: true });
+        for (let start = CHUNK_BYTES; start < data.size; start += CHUNK_BYTES) {
+          await Filesystem.appendFile({ ...file, data: await chunk(start) });
+        }
+      } else {
+        await Filesystem.writeFile({ ...file, data, recursive: true });
+      }
+      const { size } = await Filesystem.stat(file);
+      if (size !== data.size) throw new Error(`${size} of ${data.size} bytes were stored.`);
+    } catch (error) {
+      throw asProblem(error, 'storage', WRITE_FAILED);
+    }
+  }
+
+  async remove(path: string): Promise<void> {
+    await unlessMissing(Filesystem.deleteFile({ path, directory: this.directory }));
+  }
+
+  async list(path: string): Promise<FileInfo[]> {
+    const folder = await unlessMissing(Filesystem.readdir({ path, directory: this.directory }));
+    return folder?.files ?? [];
+  }
+}
+
+/** What the user would miss. `Directory.Data` is private to the app on every platform. */
+@Injectable({ providedIn: 'root' })
+export class DataFiles extends FileStore {
+  protected readonly directory = Directory.Data;
+}
+
+/** What can be made again. The system may empty it at any time. */
+@Injectable({ providedIn: 'root' })
+export class CacheFiles extends FileStore {
+  protected readonly directory = Directory.Cache;
+}

@@ -1,0 +1,19 @@
+import { inject, Injectable } from '@angular/core';
+import { Problem } from '../../models/problem';
+import { filePath } from '../../models/stored-paths';
+import { DataFiles } from './file-store';
+
+/** The files behind songs, saved or still in the open draft. A name never changes its content. */
+@Injectable({ providedIn: 'root' })
+export class SongFiles {
+  private readonly files = inject(DataFiles);
+
+  /** The open draft's files. Nothing of them is stored until the draft is saved. */
+  readonly unsaved = new Map<string, Blob>();
+
+  async read(name: string): Promise<Blob> {
+    const file = this.unsaved.get(name) ?? (await this.files.read(filePath(name)));
+    if (!file) throw new Problem('gone', 'Its file is missing.');
+    return file;
+  }
+}

@@ -1,0 +1,123 @@
+import * as v from 'valibot';
+import { sameValue } from '../../models/fields';
+import { Problem } from '../../models/problem';
+import { copyPaths } from '../../models/stored-paths';
+import { type DataFiles, WRITE_FAILED } from './file-store';
+import { makeCopy, parseJson, readHeader, type StoredCopy, toBlob, verify } from './stored-copy';
+
+type Side = 0 | 1;
+
+interface Current<T> extends StoredCopy {
+  readonly value: T;
+  /** The side that is known to hold this copy. It is never the one written next. */
+  readonly side: Side;
+  readonly other: 'same' | 'behind' | 'damaged';
+}
+
+/**
+ * A JSON document that survives a write cut short. No platform writes or renames atomically, so
+ * it is kept twice: `save` writes the side that is not in use, and `mirror` then brings the other
+ * level. At every moment one side is whole. Call the methods inside `locked`, starting with `load`.
+ */
+export class TwinFile<T> {
+  private readonly paths: readonly [string, string];
+  private current: Current<T> | null = null;
+
+  constructor(
+    private readonly files: DataFiles,
+    private readonly name: string,
+    private readonly schema: v.GenericSchema<unknown, T>,
+    private readonly empty: T,
+  ) {
+    this.paths = copyPaths(name);
+  }
+
+  /** Runs jobs one at a time, in order, across all tabs. */
+  async locked<R>(job: () => Promise<R>): Promise<R> {
+    return await navigator.locks.request(this.name, job);
+  }
+
+  /** Whether `load` had to do without one of the two copies. */
+  get lostCopy(): boolean {
+    return this.current?.other === 'damaged';
+  }
+
+  /** The newest whole value. Throws a Problem rather than pass off an unreadable one as empty. */
+  async load(): Promise<T> {
+    const [a, b] = await Promise.all([this.open(0), this.open(1)]);
+    if (a?.header === 'newer' || b?.header === 'newer') {
+      throw new Problem('newer', 'It was saved by a newer version of the app. Update the app.');
+    }
+    const known = this.current;
+    if (known?.other === 'same' && [a, b].every((s) => sameValue(s?.header, known.header))) {
+      return known.value;
+    }
+
+    const [first, second] = await Promise.all(
+      [a, b].map(async (s) =>
+        s && typeof s.header === 'object' ? verify(s.file, s.header) : null,
+      ),
+    );
+    const level = !!first && sameValue(first.header, second?.header);
+    const newest = (second?.header.revision ?? -1) > (first?.header.revision ?? -1) ? 1 : 0;
+    let damaged = (!!a && !first) || (!!b && !second);
+    for (const side of newest === 1 ? ([1, 0] as const) : ([0, 1] as const)) {
+      const copy = side === 0 ? first : second;
+      const value = copy && this.decode(copy);
+      if (copy && value) {
+        const other = damaged ? 'damaged' : level ? 'same' : 'behind';
+        this.current = { ...copy, value, side, other };
+        return value;
+      }
+      damaged ||= !!copy;
+    }
+
+    if (b || (a && !(await this.isUnfinishedSeed(a.file)))) {
+      throw new Problem('damaged', 'Both stored copies are damaged.');
+    }
+    this.current = null;
+    return this.empty;
+  }
+
+  async save(value: T): Promise<void> {
+    // An empty revision 0 goes first, so that a first save cut short cannot look like damage.
+    const before = this.current ?? (await this.write(0, await makeCopy(0, this.empty), this.empty));
+    const copy = await makeCopy(before.header.revision + 1, value);
+    await this.write(before.side === 0 ? 1 : 0, copy, value);
+  }
+
+  async mirror(): Promise<void> {
+    const { current } = this;
+    if (!current || current.other === 'same') return;
+    const written = await this.write(current.side === 0 ? 1 : 0, current, current.value);
+    this.current = { ...written, other: 'same' };
+  }
+
+  private async open(side: Side) {
+    const file = await this.files.read(this.paths[side]);
+    if (!file) return null;
+    // A browser throws here when the file behind its record is gone.
+    return { file, header: await readHeader(file).catch(() => 'damaged' as const) };
+  }
+
+  private decode(copy: StoredCopy): T | null {
+    if (this.current?.header.sha256 === copy.header.sha256) return this.current.value;
+    const parsed = v.safeParse(this.schema, parseJson(new TextDecoder().decode(copy.body)));
+    return parsed.success ? parsed.output : null;
+  }
+
+  private async isUnfinishedSeed(file: Blob): Promise<boolean> {
+    const seed = await toBlob(await makeCopy(0, this.empty)).text();
+    return seed.startsWith(await file.text());
+  }
+
+  private async write(side: Side, copy: StoredCopy, value: T): Promise<Current<T>> {
+    if (this.current) this.current = { ...this.current, other: 'behind' };
+    await this.files.write(this.paths[side], toBlob(copy));
+    // The size, which the file store confirms, may be that of the copy that was there before.
+    if (!sameValue((await this.open(side))?.header, copy.header)) {
+      throw new Problem('storage', WRITE_FAILED);
+    }
+    return (this.current = { header: copy.header, body: copy.body, value, side, other: 'behind' });
+  }
+}
