@@ -1,0 +1,67 @@
+import { inject, Injectable } from '@angular/core';
+import type { Size } from '../../models/geometry';
+import { checkFileSize, checkPageCount, checkPixels, PHOTO_BOX } from '../../models/import-rules';
+import { asProblem } from '../../models/problem';
+import { newSong, type Song, titleFromFileName } from '../../models/song';
+import { ImageTools } from '../pages/image-tools';
+import { openPdf } from '../pages/pdf-renderer';
+import type { Attachments } from '../storage/library-store';
+import type { ChosenFile } from './file-sources';
+
+/** A song that is not saved yet, with its files. */
+export interface Draft {
+  readonly song: Song;
+  readonly files: Attachments;
+}
+
+const NOT_A_PICTURE = 'It is damaged, or not a picture that this device can show. Try JPEG or PNG.';
+
+/** An image element learns the size from the file's header, without decoding the pixels. */
+function measure(file: Blob): Promise<Size> {
+  const image = new Image();
+  return new Promise<Size>((resolve, reject) => {
+    image.onload = () => resolve({ width: image.naturalWidth, height: image.naturalHeight });
+    image.onerror = () => reject(new Error('The image has no readable header.'));
+    image.src = URL.createObjectURL(file);
+  }).finally(() => URL.revokeObjectURL(image.src));
+}
+
+/** Turns one chosen file into a draft, or throws a Problem that names the cause. */
+@Injectable({ providedIn: 'root' })
+export class SongReader {
+  private readonly tools = inject(ImageTools);
+
+  async read(kind: Song['kind'], chosen: ChosenFile): Promise<Draft> {
+    try {
+      if (chosen.size !== undefined) checkFileSize(kind, chosen.size);
+      const file = await chosen.read();
+      checkFileSize(kind, file.size);
+      const title = chosen.name && titleFromFileName(chosen.name);
+      const song = newSong(crypto.randomUUID(), Date.now(), { kind, title });
+      return await (kind === 'pdf' ? this.pdf(song, file) : this.photo(song, file));
+    } catch (error) {
+      throw asProblem(error, 'unreadable', 'It could not be opened. Copy it to this device first.');
+    }
+  }
+
+  private async pdf(song: Song, data: Blob): Promise<Draft> {
+    const pdf = await openPdf(data);
+    const { pageCount } = pdf;
+    pdf.close();
+    checkPageCount(pageCount);
+    const file = `${crypto.randomUUID()}.pdf`;
+    const pages = Array.from({ length: pageCount }, (_, index) => ({ file, number: index + 1 }));
+    return { song: { ...song, pages }, files: new Map([[file, data]]) };
+  }
+
+  private async photo(song: Song, data: Blob): Promise<Draft> {
+    try {
+      checkPixels(await measure(data));
+      const photo = await this.tools.encode(data, PHOTO_BOX, { type: 'image/jpeg', quality: 0.9 });
+      const file = `${crypto.randomUUID()}.jpg`;
+      return { song: { ...song, pages: [{ file, number: 1 }] }, files: new Map([[file, photo]]) };
+    } catch (error) {
+      throw asProblem(error, 'unreadable', NOT_A_PICTURE);
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import { Injectable } from '@angular/core';
+import { type Remote, transfer, wrap } from 'comlink';
+import type { Size } from '../../models/geometry';
+import type { ImageWorker } from './image.worker';
+
+function startWorker(): Remote<ImageWorker> {
+  return wrap(new Worker(new URL('./image.worker', import.meta.url), { type: 'module' }));
+}
+
+function handedOver(source: Blob | ImageBitmap): Blob | ImageBitmap {
+  return source instanceof Blob ? source : transfer(source, [source]);
+}
+
+/** Image work off the main thread. A bitmap that is passed in is used up. */
+@Injectable({ providedIn: 'root' })
+export class ImageTools {
+  // Encoding is slow, so it has a worker of its own and a page on its way to the screen never waits.
+  private readonly decoder = startWorker();
+  private encoder?: Remote<ImageWorker>;
+
+  shrink(source: Blob | ImageBitmap, box: Size): Promise<ImageBitmap> {
+    return this.decoder.shrink(handedOver(source), box);
+  }
+
+  encode(source: Blob | ImageBitmap, box: Size, options: ImageEncodeOptions): Promise<Blob> {
+    return (this.encoder ??= startWorker()).encode(handedOver(source), box, options);
+  }
+}

@@ -1,0 +1,41 @@
+// Decoding, scaling and encoding happen here, so that they never hold up a page turn.
+import { expose, transfer } from 'comlink';
+import { sameSize, shrunkToFit, type Size } from '../../models/geometry';
+
+/** Draws the image on white, and closes it. */
+function paint(image: ImageBitmap, size: Size): OffscreenCanvas {
+  const canvas = new OffscreenCanvas(size.width, size.height);
+  const context = canvas.getContext('2d', { alpha: false });
+  if (!context) throw new Error('There is no memory left for this image.');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, size.width, size.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, size.width, size.height);
+  image.close();
+  return canvas;
+}
+
+/** `createImageBitmap` turns a photo upright by its EXIF orientation. */
+async function decode(source: Blob | ImageBitmap): Promise<ImageBitmap> {
+  return source instanceof Blob ? createImageBitmap(source) : source;
+}
+
+const tools = {
+  async shrink(source: Blob | ImageBitmap, box: Size): Promise<ImageBitmap> {
+    const image = await decode(source);
+    const size = shrunkToFit(image, box);
+    const result = sameSize(size, image) ? image : paint(image, size).transferToImageBitmap();
+    return transfer(result, [result]);
+  },
+
+  async encode(source: Blob | ImageBitmap, box: Size, options: ImageEncodeOptions): Promise<Blob> {
+    const image = await decode(source);
+    const canvas = paint(image, shrunkToFit(image, box));
+    const file = await canvas.convertToBlob(options);
+    canvas.width = 0;
+    return file;
+  },
+};
+
+export type ImageWorker = typeof tools;
+expose(tools);

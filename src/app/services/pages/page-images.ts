@@ -1,0 +1,83 @@
+import { inject, Injectable } from '@angular/core';
+import type { Size } from '../../models/geometry';
+import { preparedBox } from '../../models/page-layout';
+import { isPdfPage, type Page, pageId } from '../../models/song';
+import { SongFiles } from '../storage/song-files';
+import { ImageTools } from './image-tools';
+import { PageCache } from './page-cache';
+import { PdfRenderer } from './pdf-renderer';
+import { BACKGROUND, type Demand, RenderQueue } from './render-queue';
+
+/** Bitmaps of pages. The caller owns each one, and closes or hands it on. */
+@Injectable({ providedIn: 'root' })
+export class PageImages {
+  private readonly files = inject(SongFiles);
+  private readonly cache = inject(PageCache);
+  private readonly pdfs = inject(PdfRenderer);
+  private readonly tools = inject(ImageTools);
+  private readonly queue = new RenderQueue();
+  private readonly box = preparedBox(screen, devicePixelRatio);
+
+  /** The fastest image that fits the box. It is smaller than the box if the screen is. */
+  async quick(page: Page, box: Size, demand: Demand): Promise<ImageBitmap> {
+    if (!isPdfPage(page)) return this.tools.shrink(await this.files.read(page.file), box);
+    return (
+      (await this.prepared(page, box)) ??
+      this.queue.run(demand, async () => {
+        // It may have been prepared while this job waited.
+        const ready = await this.prepared(page, box);
+        if (ready) return ready;
+        const image = await this.pdfs.render(page, this.box);
+        void this.store(page, await createImageBitmap(image));
+        return this.tools.shrink(image, box);
+      })
+    );
+  }
+
+  /** The page with all the detail that the box can hold. */
+  sharp(page: Page, box: Size, demand: Demand): Promise<ImageBitmap> {
+    if (!isPdfPage(page)) return this.quick(page, box, demand);
+    return this.queue.run(demand, () => this.pdfs.render(page, box));
+  }
+
+  /** Makes sure that the page is in the cache, and gives its size there. */
+  async prepare(page: Page): Promise<number> {
+    const name = this.nameOf(page);
+    const size = await this.cache.keep(name);
+    if (size !== undefined) return size;
+    const { stored } = await this.queue.run(BACKGROUND, async () => {
+      if (await this.cache.get(name)) return {};
+      return { stored: this.store(page, await this.pdfs.render(page, this.box)) };
+    });
+    await stored;
+    return (await this.cache.keep(name)) ?? 0;
+  }
+
+  /** Drops the prepared images of all other files. */
+  async keepOnly(files: ReadonlySet<string>): Promise<void> {
+    await this.cache.drop((name) => {
+      const file = `${name.slice(0, name.lastIndexOf('_'))}.pdf`;
+      return !files.has(file) && !this.files.unsaved.has(file);
+    });
+  }
+
+  private nameOf(page: Page): string {
+    return `${pageId(page)}.${this.box.width}x${this.box.height}.png`;
+  }
+
+  private store(page: Page, image: ImageBitmap): Promise<void> {
+    const encoded = this.tools.encode(image, this.box, { type: 'image/png' });
+    return this.cache.put(this.nameOf(page), encoded);
+  }
+
+  private async prepared(page: Page, box: Size): Promise<ImageBitmap | null> {
+    const name = this.nameOf(page);
+    const file = await this.cache.get(name);
+    try {
+      return file && (await this.tools.shrink(file, box));
+    } catch {
+      await this.cache.remove(name);
+      return null;
+    }
+  }
+}
