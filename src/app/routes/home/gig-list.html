@@ -1,0 +1,31 @@
+@for (section of sections(); track section.name) {
+  <h2>{{ section.name }}</h2>
+  <ul [class.past]="section.name === 'Past'">
+    @for (row of section.rows; track row.gig.id) {
+      <li>
+        <button class="play" (click)="play(row.gig, row.songs)">
+          <span class="date" aria-hidden="true" [class.today]="row.today">
+            <b>{{ row.day }}</b> {{ row.month }}
+          </span>
+          <span class="two-lines">
+            <span>{{ row.gig.name }}</span>
+            <span class="muted">{{ row.when }}</span>
+            <span class="muted">{{ row.what }}</span>
+          </span>
+        </button>
+        <button
+          class="row-action"
+          [attr.aria-label]="'Edit ' + row.gig.name"
+          (click)="navigation.open('gigs', row.gig.id)"
+        >
+          Edit
+        </button>
+      </li>
+    }
+  </ul>
+} @empty {
+  <div class="empty">
+    <h2>No gigs yet – create one</h2>
+    <p>Import your music, put it in order, and play it through with a pedal or a tap.</p>
+  </div>
+}

@@ -1,0 +1,60 @@
+<header [inert]="!!importing()">
+  <h1>Setlist<span aria-hidden="true">.</span></h1>
+  <ion-segment [value]="tab()" (ionChange)="selectTab($event.detail.value)">
+    <ion-segment-button value="gigs">Gigs</ion-segment-button>
+    <ion-segment-button value="songs">Songs</ion-segment-button>
+  </ion-segment>
+</header>
+
+<!-- An import ends in a message or in Song edit, so nothing else can be started during one. -->
+<main [inert]="!!importing()">
+  @if (store.recovered()) {
+    <div class="notice recovered" role="alert">
+      <p>
+        One copy of your library was damaged, so the previous copy was opened. Check your most
+        recent change.
+      </p>
+      <button class="button" (click)="store.recovered.set(false)">OK</button>
+    </div>
+  }
+  @if (tab() === 'gigs') {
+    <app-gig-list />
+  } @else if (store.songs().length === 0) {
+    <div class="empty">
+      <h2>Import your first song</h2>
+      <p>Bring in PDFs, photos or ChordPro charts. They stay on this device and play offline.</p>
+    </div>
+  } @else {
+    <app-song-list
+      [(query)]="navigation.homeQuery"
+      [startAt]="navigation.homeScroll.songs"
+      (scrolled)="navigation.homeScroll.songs = $event"
+    >
+      <ng-template let-song>
+        <button class="two-lines" (click)="navigation.open('play', 'song', song.id)">
+          <span>{{ song.title }}</span>
+          <span class="muted">{{ summary(song) }}</span>
+        </button>
+        <button
+          class="row-action"
+          [attr.aria-label]="'Edit ' + song.title"
+          (click)="navigation.open('songs', song.id)"
+        >
+          Edit
+        </button>
+      </ng-template>
+    </app-song-list>
+  }
+</main>
+
+<footer>
+  <app-import-progress />
+  @if (!importing()) {
+    <button class="button" [class.main]="tab() === 'gigs'" (click)="navigation.open('gigs', 'new')">
+      <ion-icon name="add" aria-hidden="true" /> New gig
+    </button>
+    <button class="button" [class.main]="tab() === 'songs'" (click)="chooseSource()">
+      <ion-icon name="import" aria-hidden="true" /> Import
+    </button>
+  }
+</footer>

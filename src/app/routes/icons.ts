@@ -1,0 +1,37 @@
+import { addIcons } from 'ionicons';
+import {
+  addSharp,
+  arrowBackSharp,
+  cameraSharp,
+  chevronBackSharp,
+  chevronForwardSharp,
+  closeSharp,
+  copySharp,
+  documentSharp,
+  downloadSharp,
+  imagesSharp,
+  pauseSharp,
+  reorderTwoSharp,
+  searchSharp,
+  trashSharp,
+} from 'ionicons/icons';
+
+/** The icons are bundled, so none is ever fetched. */
+export function registerIcons(): void {
+  addIcons({
+    add: addSharp,
+    back: arrowBackSharp,
+    camera: cameraSharp,
+    close: closeSharp,
+    copy: copySharp,
+    earlier: chevronBackSharp,
+    handle: reorderTwoSharp,
+    import: downloadSharp,
+    later: chevronForwardSharp,
+    pause: pauseSharp,
+    pdf: documentSharp,
+    photos: imagesSharp,
+    search: searchSharp,
+    trash: trashSharp,
+  });
+}

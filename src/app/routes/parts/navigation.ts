@@ -1,0 +1,32 @@
+import { Location } from '@angular/common';
+import { inject, Injectable, signal } from '@angular/core';
+import { Router } from '@angular/router';
+
+/** Every screen is one step from Home, which is found as it was left. */
+@Injectable({ providedIn: 'root' })
+export class Navigation {
+  private readonly router = inject(Router);
+  private readonly location = inject(Location);
+  private homeIsBehind = false;
+
+  readonly homeTab = signal<'gigs' | 'songs'>('gigs');
+  readonly homeQuery = signal('');
+  readonly homeScroll = { gigs: 0, songs: 0 };
+
+  /** Opens a screen from Home. */
+  open(...path: string[]): void {
+    this.homeIsBehind = true;
+    void this.router.navigate(path);
+  }
+
+  replace(...path: string[]): void {
+    void this.router.navigate(path, { replaceUrl: true });
+  }
+
+  home(): void {
+    if (this.homeIsBehind) this.location.back();
+    else this.replace('/');
+    // A second tap must not step back again, out of the app.
+    this.homeIsBehind = false;
+  }
+}

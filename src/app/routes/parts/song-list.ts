@@ -1,0 +1,127 @@
+import { CdkVirtualScrollViewport, ScrollingModule } from '@angular/cdk/scrolling';
+import { NgTemplateOutlet } from '@angular/common';
+import {
+  afterNextRender,
+  Component,
+  computed,
+  contentChild,
+  inject,
+  input,
+  model,
+  output,
+  TemplateRef,
+  viewChild,
+} from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { searchSongs } from '../../models/search';
+import type { Song } from '../../models/song';
+import { LibraryStore } from '../../services/storage/library-store';
+
+const ROW_REM = 4;
+
+/** The library with a search field. Only the rows near the screen exist. */
+@Component({
+  selector: 'app-song-list',
+  imports: [IonIcon, NgTemplateOutlet, ScrollingModule],
+  template: `
+    <label>
+      <ion-icon name="search" aria-hidden="true" />
+      <input
+        #field
+        type="search"
+        aria-label="Search songs"
+        placeholder="Search title, key or remarks"
+        autocomplete="off"
+        spellcheck="false"
+        [value]="query()"
+        (input)="search(field.value)"
+      />
+    </label>
+    @if (found().length === 0) {
+      <p class="empty" role="status">No song matches “{{ query().trim() }}”. Try fewer words.</p>
+    }
+    <cdk-virtual-scroll-viewport
+      minBufferPx="1000"
+      maxBufferPx="1400"
+      [itemSize]="rowHeight"
+      (scrolledIndexChange)="scrolled.emit($event * rowHeight)"
+    >
+      <ul>
+        <li *cdkVirtualFor="let song of found(); trackBy: byPlace" [style.height.px]="rowHeight">
+          <ng-container *ngTemplateOutlet="row(); context: { $implicit: song }" />
+        </li>
+      </ul>
+    </cdk-virtual-scroll-viewport>
+  `,
+  styles: `
+    :host {
+      display: flex;
+      flex: 1;
+      flex-direction: column;
+      min-height: 0;
+    }
+    label {
+      position: relative;
+      margin: 12px var(--gutter) 4px;
+    }
+    ion-icon {
+      position: absolute;
+      top: calc(50% - 10px);
+      left: 12px;
+      color: var(--muted);
+      font-size: 20px;
+    }
+    input {
+      width: 100%;
+      min-height: 44px;
+      padding: 0 12px 0 40px;
+      background: var(--raised);
+      appearance: none;
+    }
+    ::placeholder {
+      color: var(--muted);
+    }
+    .empty {
+      overflow-wrap: anywhere;
+    }
+    cdk-virtual-scroll-viewport {
+      flex: 1;
+    }
+    ul {
+      padding: 0 var(--gutter);
+      contain: inline-size;
+    }
+    li {
+      display: flex;
+      border-bottom: 1px solid var(--rule);
+    }
+  `,
+})
+export class SongList {
+  private readonly store = inject(LibraryStore);
+  private readonly viewport = viewChild.required(CdkVirtualScrollViewport);
+
+  readonly query = model('');
+  readonly startAt = input(0);
+  readonly scrolled = output<number>();
+
+  protected readonly row = contentChild.required<TemplateRef<{ $implicit: Song }>>(TemplateRef);
+  protected readonly found = computed(() => searchSongs(this.store.songsByTitle(), this.query()));
+  protected readonly rowHeight =
+    ROW_REM * parseFloat(getComputedStyle(document.documentElement).fontSize);
+  /** Rows are refilled in place, which is what keeps a search keystroke fast. */
+  protected readonly byPlace = (index: number) => index;
+
+  constructor() {
+    afterNextRender(() => {
+      const offset = this.startAt();
+      // The viewport learns its full height a moment after its first render.
+      if (offset > 0) requestAnimationFrame(() => this.viewport().scrollToOffset(offset));
+    });
+  }
+
+  protected search(query: string): void {
+    this.query.set(query);
+    this.viewport().scrollToOffset(0);
+  }
+}

@@ -1,0 +1,85 @@
+import { Component, computed, input } from '@angular/core';
+import { type FieldTree, FormField } from '@angular/forms/signals';
+
+let count = 0;
+
+/** A label, its field, and its error once the field has been visited. */
+@Component({
+  selector: 'app-text-field',
+  imports: [FormField],
+  template: `
+    <label [for]="id">{{ label() }}</label>
+    @if (type() === 'multiline') {
+      <textarea
+        rows="2"
+        [id]="id"
+        [formField]="field()"
+        [attr.aria-invalid]="!!error()"
+        [attr.aria-describedby]="error() ? id + '-error' : null"
+      ></textarea>
+    } @else {
+      <input
+        autocomplete="off"
+        [id]="id"
+        [type]="type()"
+        [formField]="field()"
+        [placeholder]="placeholder()"
+        [attr.inputmode]="keypad()"
+        [attr.aria-invalid]="!!error()"
+        [attr.aria-describedby]="error() ? id + '-error' : null"
+      />
+    }
+    @if (error()) {
+      <p role="alert" [id]="id + '-error'">{{ error() }}</p>
+    }
+  `,
+  styles: `
+    :host {
+      display: flex;
+      flex-direction: column;
+      gap: 4px;
+      min-width: 0;
+    }
+    label,
+    p {
+      color: var(--muted);
+      font-size: 0.875rem;
+      font-weight: 600;
+    }
+    input,
+    textarea {
+      width: 100%;
+      min-height: 48px;
+      padding: 12px;
+      border-bottom: 2px solid var(--muted);
+      background: var(--raised);
+      appearance: none;
+      resize: none;
+      field-sizing: content;
+    }
+    ::placeholder {
+      color: var(--muted);
+    }
+    p {
+      color: var(--danger);
+    }
+    [aria-invalid='true'] {
+      border-color: var(--danger);
+    }
+  `,
+})
+export class TextField {
+  readonly label = input.required<string>();
+  readonly field = input.required<FieldTree<string>>();
+  readonly type = input<'text' | 'date' | 'time' | 'multiline'>('text');
+  readonly keypad = input<'numeric' | null>(null);
+  readonly placeholder = input('');
+
+  protected readonly id = `field-${++count}`;
+  protected readonly error = computed(() => {
+    const state = this.field()();
+    const [first] = state.touched() ? state.errors() : [];
+    // The browser's own complaint, about a half-typed date or time, comes without a message.
+    return first ? (first.message ?? 'Complete it or clear it.') : '';
+  });
+}

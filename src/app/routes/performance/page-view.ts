@@ -1,0 +1,107 @@
+import {
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
+import { type Rect, sameSize, scaled, scaleToFit, type Size } from '../../models/geometry';
+import type { Placement } from '../../models/page-layout';
+import type { Page } from '../../models/song';
+import { PageImages } from '../../services/pages/page-images';
+import { Playhead } from '../../services/stage/playhead';
+import { showBitmap } from '../parts/show-bitmap';
+
+/** A page in the window that is kept ready around the player's place. */
+export interface StagePage {
+  readonly key: string;
+  readonly page: Page;
+  readonly number: number;
+  readonly placement: Placement;
+  readonly shown: boolean;
+  readonly newer: boolean;
+  /** What the page fits into at 100%. */
+  readonly box: Size;
+  /** The zoom to hold detail for. It is 1 for pages further off, to save memory. */
+  readonly detail: number;
+  /** 0 for the page being read, and more for each turn that it takes to get here. */
+  readonly distance: number;
+}
+
+/** A pinch or a rotation must rest this long before the page is rendered for it. */
+const REST_MS = 120;
+
+/**
+ * One page, on a canvas that never holds another. Pages that are not shown are laid out and
+ * transparent, so a turn draws nothing: it only changes which layers are seen.
+ */
+@Component({
+  selector: 'app-page-view',
+  templateUrl: './page-view.html',
+  styleUrl: './page-view.css',
+  host: {
+    '[style]': 'windowStyle()',
+    '[class.shown]': 'view().shown',
+    '[attr.aria-hidden]': '!view().shown',
+  },
+})
+export class PageView {
+  private readonly images = inject(PageImages);
+  private readonly playhead = inject(Playhead);
+  private readonly canvas = viewChild.required<ElementRef<HTMLCanvasElement>>('canvas');
+
+  readonly view = input.required<StagePage>();
+
+  protected readonly state = signal<'loading' | 'ready' | 'failed'>('loading');
+  protected readonly windowStyle = computed(() => this.css(this.view().placement.window));
+  protected readonly paperStyle = computed(() => {
+    const { window, paper } = this.view().placement;
+    return this.css({ ...paper, x: paper.x - window.x, y: paper.y - window.y });
+  });
+  private readonly wanted = computed(() => scaled(this.view().box, this.view().detail), {
+    equal: sameSize,
+  });
+
+  constructor() {
+    effect((onCleanup) => {
+      const wanted = this.wanted();
+      const stop = new AbortController();
+      onCleanup(() => stop.abort());
+      void untracked(() => this.load(wanted, stop.signal));
+    });
+    inject(DestroyRef).onDestroy(() => showBitmap(this.canvas().nativeElement, null));
+  }
+
+  private css({ x, y, width, height }: Rect): string {
+    const px = (value: number) => `${value / (this.playhead.viewport()?.pixelRatio ?? 1)}px`;
+    return `width:${px(width)};height:${px(height)};translate:${px(x)} ${px(y)}`;
+  }
+
+  /** First the fastest image, then a sharper one if the stage has room for more detail. */
+  private async load(wanted: Size, signal: AbortSignal): Promise<void> {
+    const { page, detail } = this.view();
+    const rest = () => new Promise((resolve) => setTimeout(resolve, REST_MS));
+    const demand = (delay: number) => ({ signal, priority: () => this.view().distance + delay });
+    const show = (bitmap: ImageBitmap) => {
+      if (signal.aborted) return bitmap.close();
+      this.playhead.learnSize(page, { width: bitmap.width, height: bitmap.height });
+      showBitmap(this.canvas().nativeElement, bitmap);
+      this.state.set('ready');
+    };
+    try {
+      const showing = this.state() === 'ready';
+      if (showing) await rest();
+      signal.throwIfAborted();
+      if (!showing || detail === 1) show(await this.images.quick(page, wanted, demand(0)));
+      const needsDetail = Math.abs(scaleToFit(this.playhead.sizeOf(page), wanted) - 1) > 0.02;
+      if (needsDetail && !signal.aborted) show(await this.images.sharp(page, wanted, demand(10)));
+    } catch {
+      if (!signal.aborted && this.state() !== 'ready') this.state.set('failed');
+    }
+  }
+}

@@ -1,0 +1,33 @@
+@let slot = playhead.slot();
+<header>
+  <span appFading>
+    <button class="icon-button" aria-label="Exit" (click)="navigation.home()">
+      <ion-icon name="close" aria-hidden="true" />
+    </button>
+  </span>
+  <div class="two-lines">
+    <h1>{{ slot?.song?.title ?? 'Break' }}</h1>
+    <span class="muted">{{ details() }}</span>
+  </div>
+  <span class="position" data-testid="position">{{ position() }}</span>
+</header>
+
+<main #sheet data-testid="sheet" [appGestures]="true" (tapped)="tap($event)" (moved)="move($event)">
+  <app-score-view />
+  @if (slot && !slot.song) {
+    <section class="break">
+      <h2>{{ slot.label }}</h2>
+      @if (upNext(); as song) {
+        <p>Up next</p>
+        <p class="next">{{ song.title }}</p>
+        <p>{{ summary(song) }}</p>
+      } @else {
+        <p>No more songs</p>
+      }
+    </section>
+  }
+</main>
+
+@if (failure(); as failure) {
+  <p class="notice error" role="alert"><strong>Couldn't save.</strong> {{ failure.message }}</p>
+}

@@ -1,0 +1,116 @@
+import {
+  afterNextRender,
+  Component,
+  computed,
+  DestroyRef,
+  ElementRef,
+  inject,
+  viewChild,
+} from '@angular/core';
+import { ActivatedRoute } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { type Direction, shownPages } from '../../models/page-turn';
+import { TOOLBAR_HEIGHT } from '../../models/page-layout';
+import { nextSong, positionLabel, runningOrder } from '../../models/running-order';
+import { songSummary } from '../../models/song';
+import { Pedal } from '../../services/stage/pedal';
+import { Playhead } from '../../services/stage/playhead';
+import { SongViews } from '../../services/stage/song-views';
+import { StageScreen } from '../../services/stage/stage-screen';
+import { LibraryStore } from '../../services/storage/library-store';
+import { Navigation } from '../parts/navigation';
+import { Gestures, type Movement } from './gestures';
+import { ScoreView } from './score-view';
+import { Fading, ToolbarFade } from './toolbar-fade';
+
+@Component({
+  selector: 'app-performance',
+  imports: [Fading, Gestures, IonIcon, ScoreView],
+  providers: [Playhead, ToolbarFade],
+  templateUrl: './performance.html',
+  styleUrl: './performance.css',
+  host: {
+    class: 'ion-page stage',
+    '[style.--toolbar.px]': 'toolbarHeight',
+  },
+})
+export class Performance {
+  private readonly sheet = viewChild.required<ElementRef<HTMLElement>>('sheet');
+  private readonly score = viewChild.required(ScoreView);
+  private readonly views = inject(SongViews);
+
+  protected readonly playhead = inject(Playhead);
+  protected readonly navigation = inject(Navigation);
+  protected readonly fade = inject(ToolbarFade);
+  protected readonly toolbarHeight = TOOLBAR_HEIGHT;
+  protected readonly summary = songSummary;
+
+  protected readonly failure = computed(() => this.views.failure());
+  protected readonly position = computed(() =>
+    positionLabel(this.playhead.slots(), this.playhead.slotIndex()),
+  );
+  protected readonly upNext = computed(() =>
+    nextSong(this.playhead.slots(), this.playhead.slotIndex()),
+  );
+  protected readonly details = computed(() => {
+    const song = this.playhead.song();
+    if (!song) return '';
+    const { twoUp, zoom } = this.playhead.spread(song);
+    const shown = shownPages(this.playhead.position(), song.pages.length, twoUp).map(
+      (s) => s.page + 1,
+    );
+    const pages = song.pages.length > 1 ? `Page ${shown.join('–')} of ${song.pages.length}` : '';
+    const percent = Math.round(zoom * 100);
+    return [pages, percent === 100 ? '' : `${percent}%`, songSummary(song)]
+      .filter(Boolean)
+      .join(' · ');
+  });
+
+  constructor() {
+    const store = inject(LibraryStore);
+    const { kind, id } = inject(ActivatedRoute).snapshot.params as { kind: string; id: string };
+    const setlist =
+      kind === 'gig' ? store.gigs().find((gig) => gig.id === id)?.setlist : [{ id, songId: id }];
+    this.playhead.start(id, runningOrder(setlist ?? [], store.songsById()));
+    if (this.playhead.slots().length === 0) this.navigation.replace('/');
+
+    const screen = inject(StageScreen);
+    const stopPedal = inject(Pedal).listen((direction) => this.turn(direction));
+    const resizes = new ResizeObserver(() => this.measure());
+    screen.enter();
+    afterNextRender(() => {
+      this.measure();
+      resizes.observe(this.sheet().nativeElement);
+    });
+    inject(DestroyRef).onDestroy(() => {
+      stopPedal();
+      resizes.disconnect();
+      screen.leave();
+      this.views.failure.set(null);
+    });
+  }
+
+  protected tap(zone: Direction | 'middle'): void {
+    if (zone === 'middle') this.fade.wake();
+    else this.turn(zone);
+  }
+
+  protected move(movement: Movement): void {
+    this.score().follow(movement);
+  }
+
+  private turn(direction: Direction): void {
+    this.playhead.turn(direction);
+  }
+
+  private measure(): void {
+    const { width, height } = this.sheet().nativeElement.getBoundingClientRect();
+    if (width < 1 || height < 1) return;
+    const pixelRatio = devicePixelRatio;
+    this.playhead.viewport.set({
+      stage: { width: Math.round(width * pixelRatio), height: Math.round(height * pixelRatio) },
+      pixelRatio,
+      landscape: innerWidth > innerHeight,
+    });
+  }
+}

@@ -1,0 +1,105 @@
+import { Component, computed, inject, linkedSignal } from '@angular/core';
+import type { Point } from '../../models/geometry';
+import { clampZoom, panToFollow, placePage } from '../../models/page-layout';
+import { shownPages } from '../../models/page-turn';
+import { Playhead } from '../../services/stage/playhead';
+import { SongViews } from '../../services/stage/song-views';
+import type { Movement } from './gestures';
+import { PageView, type StagePage } from './page-view';
+
+/** PDF and photo pages. The gig is one flat list of them, so a new song is a turn like any other. */
+@Component({
+  selector: 'app-score-view',
+  imports: [PageView],
+  template: `
+    @for (page of pages(); track page.key) {
+      <app-page-view [view]="page" />
+    }
+    <hr aria-label="Half-page turn" [hidden]="!divided()" />
+  `,
+  styles: `
+    hr {
+      position: absolute;
+      inset: calc(50% - 2px) 0 auto;
+      height: 4px;
+      margin: 0;
+      border: 0;
+      background: var(--hot);
+      will-change: transform;
+    }
+  `,
+})
+export class ScoreView {
+  private readonly playhead = inject(Playhead);
+  private readonly views = inject(SongViews);
+  /** The sideways pan of a zoomed page. Each song starts centred. */
+  private readonly panX = linkedSignal({ source: this.playhead.slotIndex, computation: () => 0.5 });
+
+  private readonly allPages = computed(() =>
+    this.playhead
+      .slots()
+      .flatMap(
+        ({ song }, slot) => song?.pages.map((page, index) => ({ song, slot, page, index })) ?? [],
+      ),
+  );
+
+  private readonly shown = computed(() => {
+    const song = this.playhead.song();
+    if (!song?.pages.length) return [];
+    return shownPages(
+      this.playhead.position(),
+      song.pages.length,
+      this.playhead.spread(song).twoUp,
+    );
+  });
+
+  protected readonly divided = computed(() => this.shown().some(({ area }) => area === 'top'));
+
+  /** What is shown, and what the next two turns forward and one turn back can show. */
+  protected readonly pages = computed<StagePage[]>(() => {
+    const viewport = this.playhead.viewport();
+    if (!viewport) return [];
+    const [all, shown, current] = [this.allPages(), this.shown(), this.playhead.slotIndex()];
+    const first = all.findIndex(({ slot }) => slot >= current);
+    const here = first < 0 ? all.length : first + (shown[0]?.page ?? 0);
+    const abreast = viewport.landscape ? 2 : 1;
+    const start = Math.max(0, here - abreast);
+
+    return all.slice(start, here + abreast + 2).map(({ song, slot, page, index }, offset) => {
+      const ahead = start + offset - here;
+      const spread = this.playhead.spread(song);
+      const showing = slot === current ? shown.find((s) => s.page === index) : undefined;
+      const area = showing?.area ?? (spread.twoUp ? 'left' : 'whole');
+      const pan = { x: this.panX(), y: showing?.scroll ?? 0 };
+      return {
+        key: `${slot}:${index}`,
+        page,
+        number: index + 1,
+        placement: placePage(this.playhead.sizeOf(page), spread, area, pan),
+        shown: !!showing,
+        newer: !!showing?.newer,
+        box: spread.box,
+        detail: ahead >= 0 && ahead <= abreast ? spread.zoom : 1,
+        distance: ahead < 0 ? abreast - ahead : ahead,
+      };
+    });
+  });
+
+  /** Zooms and pans so that the music stays under the fingers. */
+  follow({ from, to, scale }: Movement): void {
+    const song = this.playhead.song();
+    const { page } = this.playhead.position();
+    const reading = this.pages().find(({ shown, number }) => shown && number === page + 1);
+    if (!song || !reading) return;
+    if (scale !== 1) {
+      this.views.adjust(song, { zoom: clampZoom(this.views.of(song).zoom * scale, song.kind) });
+    }
+    const ratio = this.playhead.viewport()?.pixelRatio ?? 1;
+    const device = ({ x, y }: Point) => ({ x: x * ratio, y: y * ratio });
+    const area = this.shown().find((shown) => shown.page === page)?.area ?? 'whole';
+    const { paper } = reading.placement;
+    const pan = panToFollow(paper, device(from), device(to), this.playhead.spread(song), area);
+    this.panX.set(pan.x);
+    this.playhead.scrollTo(pan.y);
+  }
+}

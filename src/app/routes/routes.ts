@@ -1,0 +1,17 @@
+import type { Routes } from '@angular/router';
+import { GigEdit } from './gig-edit/gig-edit';
+import { Home } from './home/home';
+import type { EditSession } from './parts/edit-session';
+import { Performance } from './performance/performance';
+import { SongEdit } from './song-edit/song-edit';
+
+const canDeactivate = [(screen: { session: EditSession }) => screen.session.mayLeave()];
+
+// Every screen is in the main bundle, so that none has to be fetched in the middle of a gig.
+export const routes: Routes = [
+  { path: '', component: Home },
+  { path: 'songs/:id', component: SongEdit, canDeactivate },
+  { path: 'gigs/:id', component: GigEdit, canDeactivate },
+  { path: 'play/:kind/:id', component: Performance },
+  { path: '**', redirectTo: '' },
+];

@@ -1,0 +1,42 @@
+<app-screen-frame
+  [heading]="base ? 'Edit song' : 'New song'"
+  [problem]="session.problem()"
+  (exit)="navigation.home()"
+>
+  <button action class="button main" [disabled]="session.busy() || !!importing()" (click)="save()">
+    Save
+  </button>
+
+  <main class="content stack" cdkScrollable>
+    <app-text-field label="Title" [field]="form.title" />
+    <div class="field-row" style="--field-width: 6.25rem">
+      <app-text-field label="Key" [field]="form.key" />
+      <app-text-field label="Tempo" keypad="numeric" placeholder="BPM" [field]="form.tempoBpm" />
+      <app-text-field label="Time signature" [field]="form.timeSig" />
+    </div>
+    <app-text-field label="Remarks" type="multiline" [field]="form.remarks" />
+
+    <app-page-grid [(pages)]="pages" />
+    @if (song.kind === 'image') {
+      <div class="button-row">
+        <app-import-progress />
+        @if (!importing()) {
+          <button class="button" (click)="addPages(sources.camera())">
+            <ion-icon name="camera" aria-hidden="true" /> Scan next page
+          </button>
+          <button class="button" (click)="addPages(sources.photos())">
+            <ion-icon name="photos" aria-hidden="true" /> Add photos
+          </button>
+        }
+      </div>
+    }
+
+    @if (base) {
+      <div class="section-head">
+        <button class="button danger" (click)="delete()">
+          <ion-icon name="trash" aria-hidden="true" /> Delete song
+        </button>
+      </div>
+    }
+  </main>
+</app-screen-frame>

@@ -1,0 +1,90 @@
+import { CdkScrollable } from '@angular/cdk/scrolling';
+import { Component, DestroyRef, inject, signal } from '@angular/core';
+import { form, validateStandardSchema } from '@angular/forms/signals';
+import { ActivatedRoute } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import * as v from 'valibot';
+import { countOf, sameValue } from '../../models/fields';
+import { songIdsOf } from '../../models/gig';
+import { newSong, type Song, songForm, SongFormSchema } from '../../models/song';
+import { type ChosenFile, FileSources } from '../../services/import/file-sources';
+import { Importer } from '../../services/import/importer';
+import { OpenDraft } from '../../services/import/open-draft';
+import { LibraryStore } from '../../services/storage/library-store';
+import { EditSession } from '../parts/edit-session';
+import { ImportFlow } from '../parts/import-flow';
+import { ImportProgress } from '../parts/import-progress';
+import { Navigation } from '../parts/navigation';
+import { ScreenFrame } from '../parts/screen-frame';
+import { TextField } from '../parts/text-field';
+import { PageGrid } from './page-grid';
+
+@Component({
+  selector: 'app-song-edit',
+  imports: [CdkScrollable, ImportProgress, IonIcon, PageGrid, ScreenFrame, TextField],
+  templateUrl: './song-edit.html',
+  host: { class: 'ion-page' },
+})
+export class SongEdit {
+  private readonly store = inject(LibraryStore);
+  private readonly openDraft = inject(OpenDraft);
+  private readonly flow = inject(ImportFlow);
+  private readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id') ?? '';
+
+  protected readonly navigation = inject(Navigation);
+  protected readonly sources = inject(FileSources);
+  protected readonly importing = inject(Importer).progress;
+  /** The stored song, or null for one that has just been imported. */
+  protected readonly base = this.store.songsById().get(this.id) ?? null;
+  private readonly found = this.base ?? this.openDraft.song(this.id);
+  protected readonly song: Song = this.found ?? newSong('', 0, { kind: 'pdf' });
+  protected readonly pages = signal(this.song.pages);
+  protected readonly form = form(signal(songForm(this.song)), (path) =>
+    validateStandardSchema(path, () => SongFormSchema),
+  );
+
+  readonly session = new EditSession(
+    () =>
+      !sameValue(this.form().value(), songForm(this.song)) ||
+      !sameValue(this.pages(), this.base?.pages ?? []),
+  );
+
+  constructor() {
+    if (!this.found) this.session.finish('/');
+    inject(DestroyRef).onDestroy(() => this.openDraft.close());
+  }
+
+  protected async addPages(picking: Promise<ChosenFile[]>): Promise<void> {
+    const result = await this.flow.run('image', picking);
+    const { draft } = result;
+    if (draft) {
+      this.openDraft.attach(draft.files);
+      this.pages.update((pages) => [...pages, ...draft.song.pages]);
+    }
+    await this.flow.report(result);
+  }
+
+  protected async save(): Promise<void> {
+    if (!this.session.check(this.form)) return;
+    const details = v.parse(SongFormSchema, this.form().value());
+    const edited = { ...this.song, ...details, pages: this.pages() };
+    const saved = await this.session.attempt((overwrite) =>
+      this.store.saveSong(
+        { base: this.base, edited, overwrite },
+        this.openDraft.attachmentsOf(edited),
+      ),
+    );
+    if (saved) this.session.finish();
+  }
+
+  protected delete(): Promise<void> {
+    const gigs = this.store.gigs().filter((gig) => songIdsOf(gig.setlist).includes(this.id));
+    const fromGigs =
+      gigs.length > 0 ? ` It will be removed from ${countOf(gigs.length, 'gig')}.` : '';
+    return this.session.delete(
+      `Delete “${this.song.title}”?`,
+      `Its music and your markings will be gone for good.${fromGigs}`,
+      () => this.store.deleteSong(this.id),
+    );
+  }
+}

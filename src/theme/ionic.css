@@ -1,0 +1,80 @@
+/* Ionic's parts in the app's own look. */
+:root,
+html.md {
+  --ion-font-family: var(--font);
+  --ion-background-color: var(--ground);
+  --ion-text-color: var(--text);
+  --ion-overlay-background-color: var(--ground);
+  --ion-color-primary: var(--accent);
+  --ion-color-primary-contrast: var(--ground);
+}
+
+:root ion-alert {
+  --max-width: min(28rem, calc(100vw - 32px));
+  --backdrop-opacity: 0.6;
+
+  .alert-wrapper {
+    border-radius: 0;
+    border-top: 6px solid var(--hot);
+  }
+
+  .alert-title {
+    font-weight: 800;
+  }
+
+  .alert-message {
+    color: var(--text);
+    overflow-wrap: anywhere;
+    white-space: pre-line;
+  }
+
+  .alert-button {
+    min-height: 44px;
+    font-size: 1rem;
+    font-weight: 700;
+    text-transform: none;
+  }
+
+  .alert-button-role-destructive {
+    color: var(--danger);
+  }
+}
+
+:root ion-action-sheet {
+  --color: var(--muted);
+  --button-color: var(--text);
+  --backdrop-opacity: 0.6;
+
+  .action-sheet-title {
+    color: var(--text);
+    font-size: 1.25rem;
+    font-weight: 800;
+  }
+
+  .action-sheet-button {
+    font-weight: 600;
+  }
+
+  .action-sheet-icon {
+    color: var(--accent);
+  }
+}
+
+:root ion-modal {
+  --border-radius: 0;
+}
+
+@media (min-width: 768px) and (min-height: 600px) {
+  :root ion-modal {
+    --height: min(48rem, 90vh);
+    --gutter: 16px;
+  }
+}
+
+:root ion-toast {
+  --background: var(--text);
+  --color: var(--ground);
+  --border-radius: 0;
+  font-size: 1rem;
+  font-weight: 600;
+}
