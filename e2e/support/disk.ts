@@ -1,0 +1,63 @@
+// Reaches past the app to the IndexedDB store in which the Filesystem plugin keeps its files.
+
+/** Runs one request on the store, and gives Blobs as their text if `asText` is set. */
+function request(page, method, argument, asText = false) {
+  return page.evaluate(
+    async ([method, argument, asText]) => {
+      const done = (source, event) =>
+        new Promise((resolve, reject) => {
+          source[event] = resolve;
+          source.onerror = () => reject(source.error);
+        });
+      const opening = indexedDB.open('Disc');
+      await done(opening, 'onsuccess');
+      const transaction = opening.result.transaction('FileStorage', 'readwrite');
+      if (method === 'put') argument.content = new Blob([new Uint8Array(argument.content)]);
+      const asked = transaction.objectStore('FileStorage')[method](argument);
+      await done(transaction, 'oncomplete');
+      opening.result.close();
+      if (method !== 'get') return asked.result;
+      const { content } = asked.result;
+      return asText ? content.text() : new Uint8Array(await content.arrayBuffer());
+    },
+    [method, argument, asText],
+  );
+}
+
+/** The paths of the files under a folder such as "/DATA/files". */
+export async function listFiles(page, folder) {
+  const paths = await request(page, 'getAllKeys');
+  return paths.filter((path) => path.startsWith(`${folder}/`) && path.includes('.'));
+}
+
+export const readText = (page, path) => request(page, 'get', path, true);
+
+export const readBytes = async (page, path) => Buffer.from(await request(page, 'get', path));
+
+export const removeFile = (page, path) => request(page, 'delete', path);
+
+export function writeFile(page, path, data) {
+  const content = new Uint8Array(Buffer.from(data));
+  const folder = path.slice(0, path.lastIndexOf('/'));
+  return request(page, 'put', {
+    path,
+    folder,
+    type: 'file',
+    size: content.length,
+    mtime: 0,
+    content,
+  });
+}
+
+export const LIBRARY_COPIES = ['/DATA/library.a.jsonl', '/DATA/library.b.jsonl'];
+
+/** Waits until the app has nothing left to write. */
+export async function settled(page) {
+  await page.evaluate(async () => {
+    for (let quiet = 0; quiet < 6;) {
+      const { held, pending } = await navigator.locks.query();
+      quiet = held.length + pending.length === 0 ? quiet + 1 : 0;
+      await new Promise((resolve) => setTimeout(resolve, 40));
+    }
+  });
+}
