@@ -1,4 +1,4 @@
 import '@angular/compiler';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 fc.configureGlobal({ seed: 4747, numRuns: 200 });

@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { keyName, PressFilter } from './pedal';
+
+// "v0" is a press at 0 ms, "^80" a release at 80 ms, and "r500" the system repeating a held key.
+test.each([
+  ['one press', 'v0 ^80', 1],
+  ['a held key', 'v0 r500 r530 r560 ^600', 1],
+  ['bounce on closing', 'v0 ^4 v9 ^12 v30 ^150', 1],
+  ['bounce on opening', 'v0 ^400 v408 ^411', 1],
+  ['long chatter', 'v0 ^20 v40 ^60 v80 ^100 v120 ^140', 1],
+  ['four short presses a second', 'v0 ^50 v250 ^300 v500 ^550 v750 ^800', 4],
+  ['four long presses a second', 'v0 ^200 v250 ^450 v500 ^700 v750 ^950', 4],
+  ['a release that never arrives', 'v0 v250', 2],
+])('%s', (_, events, presses) => {
+  const filter = new PressFilter();
+  const counted = events.split(' ').filter((event) => {
+    const time = Number(event.slice(1));
+    return event[0] === '^' ? filter.release('K', time) : filter.press('K', time, event[0] === 'r');
+  });
+  expect(counted).toHaveLength(presses);
+});
+
+test.each([
+  [' ', 'Space', 'Space'],
+  ['a', 'KeyA', 'A'],
+  ['A', 'KeyA', 'A'],
+  ['3', 'Numpad3', '3'],
+  ['Unidentified', 'F19', 'F19'],
+  ['PageDown', 'PageDown', 'PageDown'],
+])('the key %j is named', (key, code, name) => expect(keyName({ key, code })).toBe(name));
