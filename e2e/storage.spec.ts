@@ -1,0 +1,100 @@
+import { randomBytes } from 'node:crypto';
+import { App } from './support/app.ts';
+import {
+  LIBRARY_COPIES,
+  listFiles,
+  readText,
+  removeFile,
+  settled,
+  writeFile,
+} from './support/disk.ts';
+import { file, pdf, photo } from './support/scores.ts';
+import { expect, test } from './support/test.ts';
+
+test('a full quota fails the save, keeps the form, and lets it succeed later', async ({
+  app,
+  page,
+  context,
+  baseURL,
+}) => {
+  const browser = await context.newCDPSession(page);
+  const origin = new URL(baseURL).origin;
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 2_000_000 });
+  await app.importSong('PDF file', await pdf('Small', ['red']));
+  const { buffer } = await pdf('Large', ['green']);
+  const padding = `\n%${randomBytes(2_000_000).toString('hex')}\n`;
+  await app.pick(
+    'PDF file',
+    file('Large.pdf', Buffer.concat([buffer, Buffer.from(padding), buffer.subarray(-40)])),
+  );
+  await app.fill({ Remarks: 'Typed with care' });
+  await app.button('Save').click();
+  await expect(page.getByRole('alert')).toContainText("Couldn't save. The storage is full");
+  await expect(app.field('Remarks')).toHaveValue('Typed with care');
+  await settled(page);
+  expect(await listFiles(page, '/DATA/files')).toHaveLength(1);
+
+  await browser.send('Storage.overrideQuotaForOrigin', { origin });
+  await app.save();
+  await page.reload();
+  await app.play('Songs', 'Large');
+  await app.shows('green');
+});
+
+test('a damaged or newer library is reported and left as it is', async ({ app, page }) => {
+  await app.importSong('PDF file', await pdf('Tune', ['red']));
+  await settled(page);
+  const good = await readText(page, LIBRARY_COPIES[0]);
+
+  await writeFile(page, LIBRARY_COPIES[0], good.slice(0, -20));
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('previous copy');
+  await app.tab('Songs');
+  await expect(app.text('Tune')).toBeVisible();
+
+  for (const [stored, message] of [
+    [good.slice(0, -20), 'damaged'],
+    [good.replace('"format":1', '"format":2'), 'newer version'],
+  ]) {
+    await writeFile(page, LIBRARY_COPIES[1], stored);
+    await page.reload();
+    await expect(page.getByRole('alert')).toContainText(message);
+    await expect(app.button('Import')).toHaveCount(0);
+    expect(await readText(page, LIBRARY_COPIES[1])).toBe(stored);
+  }
+});
+
+test('two tabs do not undo each other’s edits', async ({ app, context }) => {
+  await app.importSong('PDF file', await pdf('Tune', ['red']));
+  const other = new App(await context.newPage());
+  await other.page.goto('./');
+  await app.edit('Songs', 'Tune');
+  await other.edit('Songs', 'Tune');
+  await app.fill({ Key: 'G', Remarks: 'first' });
+  await app.save();
+  await other.fill({ Tempo: '90', Remarks: 'second' });
+  await other.button('Save').click();
+  await expect(other.page.getByRole('alert')).toContainText('another tab');
+  await other.save();
+  await expect(app.text('G · 90 BPM · second')).toBeVisible();
+});
+
+test('a missing or damaged file affects its page alone', async ({ app, page }) => {
+  await app.importSong('Photo library', ['red', 'green', 'blue'].map(photo), { Title: 'Photos' });
+  await app.importSong('PDF file', await pdf('Score', ['yellow']));
+  await app.createGig({ Name: 'Gig' }, ['Photos', 'Score']);
+  await expect.poll(() => listFiles(page, '/CACHE')).toHaveLength(1);
+  const [photos] = JSON.parse((await readText(page, LIBRARY_COPIES[0])).split('\n')[1]).songs;
+  await removeFile(page, `/DATA/files/${photos.pages[0].file}`);
+  await writeFile(page, `/DATA/files/${photos.pages[2].file}`, 'not a photo');
+  await writeFile(page, (await listFiles(page, '/CACHE'))[0], 'not a prepared page');
+
+  await app.play('Gigs', 'Gig');
+  await expect(app.sheet).toContainText("Page 1 can't be shown");
+  await app.press('ArrowRight', 2);
+  await app.shows('green');
+  await app.press('ArrowRight', 2);
+  await expect(app.sheet).toContainText("Page 3 can't be shown");
+  await app.press('ArrowRight');
+  await app.shows('yellow');
+});
