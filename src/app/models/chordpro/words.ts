@@ -1,0 +1,60 @@
+import type { Bracket, Segment, Word } from './chart';
+
+// Every piece has a bounded size, so that one endless line costs no more than many short ones.
+const BRACKET = /\[([^[\]]{0,200})\]/;
+const PIECE = /[^ \t]{1,200}[ \t]{0,200}|[ \t]{1,200}/gu;
+const MAX_SEGMENTS = 20;
+
+export type BracketReader = (text: string) => Bracket;
+
+function endsInSpace({ text }: Segment): boolean {
+  return text.endsWith(' ') || text.endsWith('\t');
+}
+
+export function plainWords(text: string): Word[] {
+  return (text.match(PIECE) ?? []).map((piece) => [{ bracket: null, text: piece }]);
+}
+
+/** Tablature keeps its columns, so it is cut only where a line is absurdly long. */
+export function verbatimWords(text: string): Word[] {
+  return (text.match(/.{1,400}/gsu) ?? [' ']).map((piece) => [{ bracket: null, text: piece }]);
+}
+
+/** Splits a line into words, each with the brackets that fall in it. */
+export function lyricWords(line: string, read: BracketReader): Word[] {
+  const words: Word[] = [];
+  const add = (segment: Segment, sameWord: boolean) => {
+    const word = words.at(-1);
+    const last = word?.at(-1);
+    const joins = sameWord && word && last && !endsInSpace(last) && word.length < MAX_SEGMENTS;
+    if (joins) word.push(segment);
+    else words.push([segment]);
+  };
+
+  const parts = line.split(BRACKET);
+  for (let index = 0; index < parts.length; index += 2) {
+    const inside = parts[index - 1]?.trim();
+    const pieces = parts[index]?.match(PIECE) ?? [];
+    let next = 0;
+    if (inside) {
+      const segment = { bracket: read(inside), text: '' };
+      // A long chord spreads over the short words after it instead of pushing them apart.
+      while (next < pieces.length && segment.text.length < inside.length + 2) {
+        segment.text += pieces[next++] ?? '';
+      }
+      add(segment, true);
+    }
+    for (; next < pieces.length; next++)
+      add({ bracket: null, text: pieces[next] ?? '' }, next === 0);
+  }
+  return words;
+}
+
+/** In a grid, chords stand between the bar lines without brackets. */
+export function gridWords(line: string, read: BracketReader): Word[] {
+  const cells = line.replace(/[[\]]/g, '').match(/[^\s|:~]{1,200}|[\s|:~]{1,200}/gu) ?? [];
+  return cells.map((text) => {
+    const bracket = read(text);
+    return [bracket.chords ? { bracket, text: '' } : { bracket: null, text }];
+  });
+}
