@@ -42,3 +42,10 @@ export function png(name, width, height, pixel) {
 }
 
 export const photo = (colour) => png(colour, 420, 594, () => COLOURS[colour]);
+
+export const chart = (name, text) => file(`${name}.cho`, text);
+
+export const verses = (lines) =>
+  Array.from({ length: lines }, (_, i) => `[G]Line ${i + 1} of the [D/F#]song goes [Em]on`).join(
+    '\n',
+  );

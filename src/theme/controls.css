@@ -104,6 +104,11 @@ button:disabled {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
+
+  &.even > * {
+    flex: 1;
+    padding-inline: 8px;
+  }
 }
 
 /* Radio buttons as a row of blocks. */

@@ -1,6 +1,11 @@
 import { addIcons } from 'ionicons';
 import {
   addSharp,
+  createSharp,
+  musicalNotesSharp,
+  playSharp,
+  removeSharp,
+  speedometerSharp,
   arrowBackSharp,
   cameraSharp,
   chevronBackSharp,
@@ -22,6 +27,7 @@ export function registerIcons(): void {
     add: addSharp,
     back: arrowBackSharp,
     camera: cameraSharp,
+    chart: musicalNotesSharp,
     close: closeSharp,
     copy: copySharp,
     earlier: chevronBackSharp,
@@ -31,7 +37,11 @@ export function registerIcons(): void {
     pause: pauseSharp,
     pdf: documentSharp,
     photos: imagesSharp,
+    play: playSharp,
+    remove: removeSharp,
     search: searchSharp,
+    speed: speedometerSharp,
     trash: trashSharp,
+    write: createSharp,
   });
 }

@@ -7,7 +7,7 @@ import { type Song, songSummary } from '../../models/song';
 import { type ChosenFile, FileSources } from '../../services/import/file-sources';
 import { Importer } from '../../services/import/importer';
 import { OpenDraft } from '../../services/import/open-draft';
-import type { Draft } from '../../services/import/song-reader';
+import { type Draft, SongReader } from '../../services/import/song-reader';
 import { LibraryStore } from '../../services/storage/library-store';
 import { ImportFlow } from '../parts/import-flow';
 import { ImportProgress } from '../parts/import-progress';
@@ -25,6 +25,7 @@ import { GigList } from './gig-list';
 export class Home {
   private readonly sheets = inject(ActionSheetController);
   private readonly sources = inject(FileSources);
+  private readonly reader = inject(SongReader);
   private readonly flow = inject(ImportFlow);
   private readonly openDraft = inject(OpenDraft);
   private readonly lifetime = inject(DestroyRef);
@@ -56,10 +57,18 @@ export class Home {
         source('Photo library', 'photos', 'image', () => this.sources.photos()),
         source('Camera scan', 'camera', 'image', () => this.sources.camera()),
         source('PDF file', 'pdf', 'pdf', () => this.sources.pdfs()),
+        source('ChordPro file', 'chart', 'chordpro', () => this.sources.charts()),
+        {
+          text: 'New ChordPro text',
+          icon: 'write',
+          handler: () => this.edit({ song: this.reader.blank('chordpro'), files: new Map() }),
+        },
         { text: 'Cancel', icon: 'close', role: 'cancel' },
       ],
     });
     await sheet.present();
+    // It goes at once, so that it never hangs over the picker or the next screen.
+    sheet.animated = false;
   }
 
   private async import(kind: Song['kind'], picking: Promise<ChosenFile[]>): Promise<void> {

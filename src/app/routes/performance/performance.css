@@ -9,6 +9,16 @@
   -webkit-touch-callout: none;
 }
 
+/* A narrow screen has no room for the tools beside the title. */
+@media (max-width: 600px) {
+  :host {
+    grid-template: 'header' var(--toolbar) 'sheet' minmax(0, 1fr) 'tools' var(--toolbar) / minmax(
+        0,
+        1fr
+      );
+  }
+}
+
 header {
   display: flex;
   grid-area: header;
@@ -27,6 +37,16 @@ header h1 {
 header .muted {
   font-size: min(0.8125rem, 16px);
   font-variant-numeric: tabular-nums;
+}
+
+.key {
+  max-width: 30%;
+  padding: 2px 8px;
+  overflow: hidden;
+  background: var(--raised);
+  font-size: 18px;
+  font-weight: 800;
+  white-space: nowrap;
 }
 
 .position {

@@ -9,12 +9,29 @@
     <h1>{{ slot?.song?.title ?? 'Break' }}</h1>
     <span class="muted">{{ details() }}</span>
   </div>
+  @if (charts.key(); as key) {
+    <span class="key" data-testid="key">{{ key }}</span>
+  }
   <span class="position" data-testid="position">{{ position() }}</span>
 </header>
 
-<main #sheet data-testid="sheet" [appGestures]="true" (tapped)="tap($event)" (moved)="move($event)">
+<app-stage-tools />
+
+<main
+  #sheet
+  data-testid="sheet"
+  [appGestures]="true"
+  (pointerdown)="touch()"
+  (wheel)="touch()"
+  (tapped)="tap($event)"
+  (moved)="move($event)"
+>
   <app-score-view />
-  @if (slot && !slot.song) {
+  @if (slot?.song?.kind === 'chordpro') {
+    @for (id of [slot?.id]; track id) {
+      <app-chart-view />
+    }
+  } @else if (slot && !slot.song) {
     <section class="break">
       <h2>{{ slot.label }}</h2>
       @if (upNext(); as song) {

@@ -13,20 +13,24 @@ import { type Direction, shownPages } from '../../models/page-turn';
 import { TOOLBAR_HEIGHT } from '../../models/page-layout';
 import { nextSong, positionLabel, runningOrder } from '../../models/running-order';
 import { songSummary } from '../../models/song';
+import { AutoScroll } from '../../services/stage/auto-scroll';
 import { Pedal } from '../../services/stage/pedal';
 import { Playhead } from '../../services/stage/playhead';
 import { SongViews } from '../../services/stage/song-views';
+import { StageCharts } from '../../services/stage/stage-charts';
 import { StageScreen } from '../../services/stage/stage-screen';
 import { LibraryStore } from '../../services/storage/library-store';
 import { Navigation } from '../parts/navigation';
+import { ChartView } from './chart-view';
 import { Gestures, type Movement } from './gestures';
 import { ScoreView } from './score-view';
+import { StageTools } from './stage-tools';
 import { Fading, ToolbarFade } from './toolbar-fade';
 
 @Component({
   selector: 'app-performance',
-  imports: [Fading, Gestures, IonIcon, ScoreView],
-  providers: [Playhead, ToolbarFade],
+  imports: [ChartView, Fading, Gestures, IonIcon, ScoreView, StageTools],
+  providers: [AutoScroll, Playhead, StageCharts, ToolbarFade],
   templateUrl: './performance.html',
   styleUrl: './performance.css',
   host: {
@@ -37,9 +41,15 @@ import { Fading, ToolbarFade } from './toolbar-fade';
 export class Performance {
   private readonly sheet = viewChild.required<ElementRef<HTMLElement>>('sheet');
   private readonly score = viewChild.required(ScoreView);
+  private readonly chartView = viewChild(ChartView);
+  private readonly tools = viewChild.required(StageTools);
+  private readonly autoScroll = inject(AutoScroll);
   private readonly views = inject(SongViews);
+  /** The touch that pauses auto-scroll does nothing else, wherever it lands. */
+  private pausingTouch = false;
 
   protected readonly playhead = inject(Playhead);
+  protected readonly charts = inject(StageCharts);
   protected readonly navigation = inject(Navigation);
   protected readonly fade = inject(ToolbarFade);
   protected readonly toolbarHeight = TOOLBAR_HEIGHT;
@@ -61,7 +71,7 @@ export class Performance {
     );
     const pages = song.pages.length > 1 ? `Page ${shown.join('–')} of ${song.pages.length}` : '';
     const percent = Math.round(zoom * 100);
-    return [pages, percent === 100 ? '' : `${percent}%`, songSummary(song)]
+    return [pages, percent === 100 ? '' : `${percent}%`, songSummary({ ...song, key: '' })]
       .filter(Boolean)
       .join(' · ');
   });
@@ -90,16 +100,23 @@ export class Performance {
     });
   }
 
+  protected touch(): void {
+    this.pausingTouch = this.autoScroll.running();
+    this.autoScroll.pause();
+  }
+
   protected tap(zone: Direction | 'middle'): void {
-    if (zone === 'middle') this.fade.wake();
-    else this.turn(zone);
+    if (zone !== 'middle' && !this.pausingTouch) return this.turn(zone);
+    this.tools().closePanel();
+    this.fade.wake();
   }
 
   protected move(movement: Movement): void {
-    this.score().follow(movement);
+    (this.chartView() ?? this.score()).follow(movement);
   }
 
   private turn(direction: Direction): void {
+    this.chartView()?.notePlace();
     this.playhead.turn(direction);
   }
 

@@ -16,7 +16,16 @@
     </div>
     <app-text-field label="Remarks" type="multiline" [field]="form.remarks" />
 
-    <app-page-grid [(pages)]="pages" />
+    @if (song.kind === 'chordpro') {
+      <app-chart-editor
+        class="stack"
+        [file]="song.chart"
+        (edited)="editedText.set($event)"
+        [(fields)]="fields"
+      />
+    } @else {
+      <app-page-grid [(pages)]="pages" />
+    }
     @if (song.kind === 'image') {
       <div class="button-row">
         <app-import-progress />

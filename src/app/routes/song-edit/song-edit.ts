@@ -6,22 +6,26 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import * as v from 'valibot';
 import { countOf, sameValue } from '../../models/fields';
 import { songIdsOf } from '../../models/gig';
+import { maxBytes } from '../../models/import-rules';
+import { Problem } from '../../models/problem';
 import { newSong, type Song, songForm, SongFormSchema } from '../../models/song';
 import { type ChosenFile, FileSources } from '../../services/import/file-sources';
 import { Importer } from '../../services/import/importer';
 import { OpenDraft } from '../../services/import/open-draft';
 import { LibraryStore } from '../../services/storage/library-store';
+import { chartFile } from '../../services/storage/song-files';
 import { EditSession } from '../parts/edit-session';
 import { ImportFlow } from '../parts/import-flow';
 import { ImportProgress } from '../parts/import-progress';
 import { Navigation } from '../parts/navigation';
 import { ScreenFrame } from '../parts/screen-frame';
 import { TextField } from '../parts/text-field';
+import { ChartEditor } from './chart-editor';
 import { PageGrid } from './page-grid';
 
 @Component({
   selector: 'app-song-edit',
-  imports: [CdkScrollable, ImportProgress, IonIcon, PageGrid, ScreenFrame, TextField],
+  imports: [CdkScrollable, ChartEditor, ImportProgress, IonIcon, PageGrid, ScreenFrame, TextField],
   templateUrl: './song-edit.html',
   host: { class: 'ion-page' },
 })
@@ -39,13 +43,18 @@ export class SongEdit {
   private readonly found = this.base ?? this.openDraft.song(this.id);
   protected readonly song: Song = this.found ?? newSong('', 0, { kind: 'pdf' });
   protected readonly pages = signal(this.song.pages);
-  protected readonly form = form(signal(songForm(this.song)), (path) =>
+  /** Null while the chart's text is as it was. */
+  protected readonly editedText = signal<string | null>(null);
+  protected readonly fields = signal(songForm(this.song));
+  protected readonly form = form(this.fields, (path) =>
     validateStandardSchema(path, () => SongFormSchema),
   );
 
   readonly session = new EditSession(
     () =>
       !sameValue(this.form().value(), songForm(this.song)) ||
+      this.editedText() !== null ||
+      this.song.chart !== (this.base?.chart ?? null) ||
       !sameValue(this.pages(), this.base?.pages ?? []),
   );
 
@@ -68,6 +77,15 @@ export class SongEdit {
     if (!this.session.check(this.form)) return;
     const details = v.parse(SongFormSchema, this.form().value());
     const edited = { ...this.song, ...details, pages: this.pages() };
+    if (edited.kind === 'chordpro' && (this.editedText() !== null || !edited.chart)) {
+      const [name, data] = chartFile(this.editedText() ?? '');
+      if (data.size > maxBytes('chordpro')) {
+        const message = 'The text is larger than 1 MB. Split it into several songs.';
+        return this.session.problem.set(new Problem('unreadable', message));
+      }
+      this.openDraft.attach(new Map([[name, data]]));
+      edited.chart = name;
+    }
     const saved = await this.session.attempt((overwrite) =>
       this.store.saveSong(
         { base: this.base, edited, overwrite },

@@ -54,6 +54,11 @@ export class FileSources {
     return this.files(['application/pdf']);
   }
 
+  /** A phone's picker filters by MIME type, which would hide .cho files, so none is given. */
+  charts(): Promise<ChosenFile[]> {
+    return this.files();
+  }
+
   photos(): Promise<ChosenFile[]> {
     // In a browser the camera plugin drops files that are not images without a word, and reads
     // the rest into base64 before their size can be checked.

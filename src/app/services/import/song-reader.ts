@@ -1,10 +1,13 @@
 import { inject, Injectable } from '@angular/core';
+import { decodeChart } from '../../models/chordpro/chart-file';
+import { parseChart } from '../../models/chordpro/parse';
 import type { Size } from '../../models/geometry';
 import { checkFileSize, checkPageCount, checkPixels, PHOTO_BOX } from '../../models/import-rules';
 import { asProblem } from '../../models/problem';
 import { newSong, type Song, titleFromFileName } from '../../models/song';
 import { ImageTools } from '../pages/image-tools';
 import { openPdf } from '../pages/pdf-renderer';
+import { chartFile } from '../storage/song-files';
 import type { Attachments } from '../storage/library-store';
 import type { ChosenFile } from './file-sources';
 
@@ -26,10 +29,14 @@ function measure(file: Blob): Promise<Size> {
   }).finally(() => URL.revokeObjectURL(image.src));
 }
 
-/** Turns one chosen file into a draft, or throws a Problem that names the cause. */
+/** Makes drafts. A chosen file that cannot be one throws a Problem that names the cause. */
 @Injectable({ providedIn: 'root' })
 export class SongReader {
   private readonly tools = inject(ImageTools);
+
+  blank(kind: Song['kind']): Song {
+    return newSong(crypto.randomUUID(), Date.now(), { kind });
+  }
 
   async read(kind: Song['kind'], chosen: ChosenFile): Promise<Draft> {
     try {
@@ -37,8 +44,7 @@ export class SongReader {
       const file = await chosen.read();
       checkFileSize(kind, file.size);
       const title = chosen.name && titleFromFileName(chosen.name);
-      const song = newSong(crypto.randomUUID(), Date.now(), { kind, title });
-      return await (kind === 'pdf' ? this.pdf(song, file) : this.photo(song, file));
+      return await this[kind]({ ...this.blank(kind), title }, file);
     } catch (error) {
       throw asProblem(error, 'unreadable', 'It could not be opened. Copy it to this device first.');
     }
@@ -54,7 +60,16 @@ export class SongReader {
     return { song: { ...song, pages }, files: new Map([[file, data]]) };
   }
 
-  private async photo(song: Song, data: Blob): Promise<Draft> {
+  private async chordpro(song: Song, data: Blob): Promise<Draft> {
+    const text = decodeChart(await data.arrayBuffer());
+    checkFileSize('chordpro', text.trim().length);
+    const { details } = parseChart(text);
+    const title = details.title || song.title;
+    const [chart, file] = chartFile(text);
+    return { song: { ...song, ...details, title, chart }, files: new Map([[chart, file]]) };
+  }
+
+  private async image(song: Song, data: Blob): Promise<Draft> {
     try {
       checkPixels(await measure(data));
       const photo = await this.tools.encode(data, PHOTO_BOX, { type: 'image/jpeg', quality: 0.9 });

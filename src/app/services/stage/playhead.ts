@@ -33,6 +33,9 @@ export class Playhead {
   readonly slot = computed(() => this.slots()[this.slotIndex()]);
   readonly song = computed(() => this.slot()?.song ?? null);
 
+  /** How much of the chart on stage does not fit, in screen heights. Its view sets this. */
+  chartOverflow: () => number = () => 0;
+
   constructor() {
     effect(() => this.bookmark.write(this.performance, this.position()));
     effect(() => {
@@ -87,6 +90,7 @@ export class Playhead {
       },
       overflow: (slot, index) => {
         const song = songAt(slot);
+        if (song?.kind === 'chordpro') return this.chartOverflow();
         const page = song?.pages[index];
         return song && page ? pageOverflow(this.sizeOf(page), this.spread(song)) : 0;
       },

@@ -1,7 +1,13 @@
 import { inject, Injectable } from '@angular/core';
+import { decodeChart } from '../../models/chordpro/chart-file';
 import { Problem } from '../../models/problem';
 import { filePath } from '../../models/stored-paths';
 import { DataFiles } from './file-store';
+
+/** Each version of a chart is a new file, so the old one is whole until the save has landed. */
+export function chartFile(text: string): [name: string, data: Blob] {
+  return [`${crypto.randomUUID()}.txt`, new Blob([text])];
+}
 
 /** The files behind songs, saved or still in the open draft. A name never changes its content. */
 @Injectable({ providedIn: 'root' })
@@ -15,5 +21,9 @@ export class SongFiles {
     const file = this.unsaved.get(name) ?? (await this.files.read(filePath(name)));
     if (!file) throw new Problem('gone', 'Its file is missing.');
     return file;
+  }
+
+  async chartText(name: string): Promise<string> {
+    return decodeChart(await (await this.read(name)).arrayBuffer());
   }
 }

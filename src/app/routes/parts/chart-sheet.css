@@ -1,0 +1,102 @@
+app-chart-sheet {
+  display: block;
+  container-type: inline-size;
+  font-weight: 500;
+  line-height: 1.25;
+
+  app-chart-block {
+    display: block;
+  }
+
+  .row {
+    padding-block: 0.15em;
+    overflow-wrap: anywhere;
+    white-space: pre-wrap;
+  }
+
+  .chorus {
+    padding-inline-start: 0.6em;
+    border-inline-start: 0.2em solid var(--accent);
+    background: var(--raised);
+    font-weight: 650;
+  }
+
+  .gap {
+    height: 0.9em;
+  }
+
+  .word {
+    position: relative;
+  }
+
+  .chord {
+    color: var(--chord, var(--accent));
+    font-style: normal;
+    font-weight: 800;
+  }
+
+  .remark {
+    color: var(--muted);
+    font-style: italic;
+    font-weight: 400;
+  }
+
+  /* A segment is as wide as its chord or its text, so chords cannot overlap. */
+  .lyrics .segment,
+  .lyrics .joined {
+    display: inline-block;
+    max-width: 100%;
+  }
+
+  .lyrics .segment::after {
+    content: '\2060';
+  }
+
+  .lyrics :is(.chord, .remark) {
+    display: block;
+    width: fit-content;
+    margin: 0.1em 0.35em -0.1em 0;
+  }
+
+  .chords :is(.chord, .remark) {
+    margin-inline-end: 0.5em;
+  }
+
+  .chords .segment {
+    display: inline-block;
+  }
+
+  .comment,
+  .label {
+    color: var(--accent);
+  }
+
+  .comment {
+    font-style: italic;
+  }
+
+  .label {
+    font-size: 0.85em;
+    font-weight: 800;
+    letter-spacing: 0.02em;
+  }
+
+  .title {
+    margin-top: 0.5em;
+    border-top: 0.1em solid;
+    font-size: 1.3em;
+    font-weight: 800;
+  }
+
+  .grid,
+  .tab {
+    font-family: ui-monospace, Menlo, Consolas, monospace;
+  }
+
+  /* Tablature shrinks to keep its lines whole, and wraps only when that would be unreadable. */
+  .tab {
+    padding-block: 0;
+    font-size: clamp(0.4em, 94cqw / var(--tab-columns) / 0.61, 0.85em);
+    word-break: break-all;
+  }
+}

@@ -1,0 +1,120 @@
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+  viewChild,
+} from '@angular/core';
+import { clamp } from '../../models/geometry';
+import { clampZoom } from '../../models/page-layout';
+import { Playhead } from '../../services/stage/playhead';
+import { SongViews } from '../../services/stage/song-views';
+import { StageCharts } from '../../services/stage/stage-charts';
+import { ChartSheet } from '../parts/chart-sheet';
+import type { Movement } from './gestures';
+
+/** The current song's chart. The playhead scrolls it, and hears when a finger does. */
+@Component({
+  selector: 'app-chart-view',
+  imports: [ChartSheet],
+  template: `
+    <div #content class="column" [style.--zoom]="zoom()">
+      @if (charts.chart(); as chart) {
+        <app-chart-sheet [chart]="chart" [transposition]="charts.transposition()" />
+        @if (chart.rows.length === 0) {
+          <p>This song has no text yet. Add some with Edit on Home.</p>
+        }
+      } @else if (charts.failed()) {
+        <p role="alert">
+          This song can't be shown. Its file is missing or damaged. Turn the page to play on.
+        </p>
+      }
+    </div>
+  `,
+  styles: `
+    :host {
+      position: absolute;
+      inset: 0;
+      overflow: hidden auto;
+      overscroll-behavior: none;
+      scrollbar-color: var(--muted) transparent;
+      scrollbar-width: thin;
+      touch-action: pan-y;
+      --chord: var(--hot);
+    }
+    .column {
+      padding: 8px max(12px, 3vw) 24px;
+      font-size: calc(clamp(1.25rem, 3.6vmin, 2rem) * var(--zoom));
+      will-change: translate;
+    }
+    p {
+      color: var(--muted);
+    }
+  `,
+  host: {
+    class: 'scroller',
+    role: 'region',
+    tabindex: '0',
+    'aria-label': 'Chart',
+    '(scroll)': 'notePlace()',
+  },
+})
+export class ChartView {
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly content = viewChild.required<ElementRef<HTMLElement>>('content');
+  private readonly playhead = inject(Playhead);
+  private readonly views = inject(SongViews);
+  /** The scroller as this view last left them. */
+  private known = { top: 0, range: 0, width: 0 };
+
+  protected readonly charts = inject(StageCharts);
+  protected readonly zoom = computed(() => {
+    const song = this.playhead.song();
+    return song ? this.views.of(song).zoom : 1;
+  });
+
+  constructor() {
+    this.playhead.chartOverflow = () => this.range() / (this.host.clientHeight || 1);
+    afterRenderEffect(() => {
+      // Each of these changes the chart's height, and so where the same place now is.
+      void [
+        this.charts.chart(),
+        this.charts.transposition(),
+        this.zoom(),
+        this.playhead.viewport(),
+      ];
+      this.show(this.playhead.position().scroll);
+    });
+  }
+
+  follow({ scale }: Movement): void {
+    const song = this.playhead.song();
+    if (song && scale !== 1)
+      this.views.adjust(song, { zoom: clampZoom(this.zoom() * scale, song.kind) });
+  }
+
+  /** Tells the playhead of scrolling that it did not ask for, and of a long chart's growth. */
+  notePlace(): void {
+    const now = { top: this.host.scrollTop, range: this.range() };
+    // A rotation moves the scroller too, and `show` is about to put that right.
+    const resized = this.host.clientWidth !== this.known.width;
+    if (resized || (now.top === this.known.top && now.range === this.known.range)) return;
+    this.known = { ...this.known, ...now };
+    if (now.range > 0) this.playhead.scrollTo(clamp(now.top / now.range, 0, 1));
+  }
+
+  private range(): number {
+    return Math.max(0, this.content().nativeElement.offsetHeight - this.host.clientHeight);
+  }
+
+  /** A scroller moves in whole pixels, so the rest of a slow scroll is a translation. */
+  private show(scroll: number): void {
+    const range = this.range();
+    const top = scroll * range;
+    // Setting the position that it already has would stop a flick's momentum.
+    if (Math.abs(top - this.host.scrollTop) >= 1) this.host.scrollTop = top;
+    this.content().nativeElement.style.translate = `0 ${this.host.scrollTop - top}px`;
+    this.known = { top: this.host.scrollTop, range, width: this.host.clientWidth };
+  }
+}

@@ -1,0 +1,34 @@
+.panes {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(20rem, 100%), 1fr));
+  gap: 0 16px;
+}
+
+textarea,
+.scroller {
+  height: clamp(12rem, 48vh, 40rem);
+}
+
+textarea {
+  padding: 12px;
+  border-bottom: 2px solid var(--muted);
+  background: var(--raised);
+  font-family: ui-monospace, Menlo, Consolas, monospace;
+  resize: none;
+}
+
+::placeholder {
+  color: var(--muted);
+}
+
+.scroller {
+  overflow-y: auto;
+}
+
+.parts {
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  justify-content: space-between;
+  text-align: center;
+}

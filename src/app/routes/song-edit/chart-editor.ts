@@ -1,0 +1,69 @@
+import {
+  Component,
+  computed,
+  inject,
+  input,
+  model,
+  type OnInit,
+  output,
+  signal,
+} from '@angular/core';
+import { followDetails } from '../../models/chordpro/details';
+import { parseChart } from '../../models/chordpro/parse';
+import { textParts } from '../../models/chordpro/text-parts';
+import { type SongForm, songForm } from '../../models/song';
+import { SongFiles } from '../../services/storage/song-files';
+import { ChartSheet } from '../parts/chart-sheet';
+
+/** A chart's text beside its preview. */
+@Component({
+  selector: 'app-chart-editor',
+  imports: [ChartSheet],
+  templateUrl: './chart-editor.html',
+  styleUrl: './chart-editor.css',
+})
+export class ChartEditor implements OnInit {
+  private readonly files = inject(SongFiles);
+  private original = '';
+  private said?: SongForm;
+
+  readonly file = input.required<string | null>();
+  /** The whole text, or null when it is as it was. */
+  readonly edited = output<string | null>();
+  /** Song edit's fields, which follow the text's directives. */
+  readonly fields = model.required<SongForm>();
+
+  protected readonly parts = signal<readonly string[]>([]);
+  protected readonly index = signal(0);
+  protected readonly unreadable = signal(false);
+  protected readonly part = computed(() => this.parts()[this.index()] ?? '');
+  protected readonly preview = computed(() => parseChart(this.part()));
+  protected readonly example =
+    '{title: Amazing Grace}\n{key: G}\n\nA[G]mazing grace, how [C]sweet the [G]sound';
+
+  ngOnInit(): void {
+    const file = this.file();
+    const reading = file ? this.files.chartText(file) : Promise.resolve('');
+    void reading
+      .then(
+        (text) => (this.original = text),
+        () => this.unreadable.set(true),
+      )
+      .then(() => this.parts.set(textParts(this.original)));
+  }
+
+  protected type(text: string): void {
+    const said = this.index() === 0 ? (this.said ?? songForm(this.preview().details)) : null;
+    // Typing never moves a boundary under the caret. Only a large paste is cut up again.
+    const pieces = textParts(text);
+    this.parts.update((parts) =>
+      parts.toSpliced(this.index(), 1, ...(pieces.length > 2 ? pieces : [text])),
+    );
+    const whole = this.parts().join('');
+    this.edited.emit(whole === this.original ? null : whole);
+    if (!said) return;
+    const followed = followDetails(this.fields(), said, this.preview().details);
+    this.said = followed.said;
+    this.fields.set(followed.form);
+  }
+}

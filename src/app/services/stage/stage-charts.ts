@@ -1,0 +1,67 @@
+import { computed, effect, inject, Injectable, signal } from '@angular/core';
+import type { Chart } from '../../models/chordpro/chart';
+import { transposeKey } from '../../models/chordpro/chord';
+import type { Transposition } from '../../models/chordpro/note';
+import { parseChart } from '../../models/chordpro/parse';
+import { sameValue } from '../../models/fields';
+import { SongFiles } from '../storage/song-files';
+import { Playhead } from './playhead';
+import { SongViews } from './song-views';
+
+/** How many songs on either side of the current one are read in advance. */
+const REACH = 3;
+
+/** The charts of a performance, read and parsed before the player reaches them. */
+@Injectable()
+export class StageCharts {
+  private readonly playhead = inject(Playhead);
+  private readonly files = inject(SongFiles);
+  private readonly views = inject(SongViews);
+  private readonly requested = new Set<string>();
+  private readonly loaded = signal<ReadonlyMap<string, Chart | 'failed'>>(new Map());
+
+  private readonly entry = computed(() => this.loaded().get(this.playhead.song()?.chart ?? ''));
+  readonly failed = computed(() => this.entry() === 'failed');
+  readonly chart = computed(() => {
+    const entry = this.entry();
+    return typeof entry === 'object' ? entry : null;
+  });
+
+  readonly transposition = computed<Transposition>(
+    () => {
+      const song = this.playhead.song();
+      const view = song && this.views.of(song);
+      const german = this.chart()?.german ?? false;
+      return {
+        steps: view?.transposeSteps ?? 0,
+        accidental: view?.accidentalPref ?? 'sharp',
+        german,
+      };
+    },
+    { equal: sameValue },
+  );
+
+  /** The current song's key as it is played, or empty if it has none. */
+  readonly key = computed(() => {
+    const written = this.playhead.song()?.key || (this.chart()?.details.key ?? '');
+    return transposeKey(written, this.transposition());
+  });
+
+  constructor() {
+    effect(() => {
+      const [slots, index] = [this.playhead.slots(), this.playhead.slotIndex()];
+      const near = [
+        ...slots.slice(index, index + REACH + 1),
+        ...slots.slice(Math.max(0, index - REACH), index),
+      ];
+      for (const { song } of near) if (song?.chart) void this.load(song.chart);
+    });
+  }
+
+  private async load(file: string): Promise<void> {
+    if (this.requested.has(file)) return;
+    this.requested.add(file);
+    const chart = await this.files.chartText(file).then(parseChart, () => 'failed' as const);
+    this.loaded.update((charts) => new Map(charts).set(file, chart));
+  }
+}
