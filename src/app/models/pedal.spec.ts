@@ -1,5 +1,6 @@
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { keyName, PressFilter } from './pedal';
+import { DEFAULT_PEDAL_KEYS, directionOf, keyName, PressFilter, withKey } from './pedal';
 
 // "v0" is a press at 0 ms, "^80" a release at 80 ms, and "r500" the system repeating a held key.
 test.each([
@@ -28,3 +29,21 @@ test.each([
   ['Unidentified', 'F19', 'F19'],
   ['PageDown', 'PageDown', 'PageDown'],
 ])('the key %j is named', (key, code, name) => expect(keyName({ key, code })).toBe(name));
+
+test('a key does what it was last given, and never both', () => {
+  const step = fc.tuple(
+    fc.constantFrom('next', 'back'),
+    fc.constantFrom('Space', '1', 'PageUp', 'PageDown'),
+  );
+  fc.assert(
+    fc.property(fc.array(step, { minLength: 1 }), (steps) => {
+      const keys = steps.reduce(
+        (all, [direction, key]) => withKey(all, direction, key),
+        DEFAULT_PEDAL_KEYS,
+      );
+      const [direction, key] = steps.at(-1);
+      expect(directionOf(keys, key)).toBe(direction);
+      expect(new Set([...keys.next, ...keys.back]).size).toBe(keys.next.length + keys.back.length);
+    }),
+  );
+});

@@ -14,6 +14,21 @@ export function keyName({ key, code }: { key: string; code: string }): string {
   return key.length === 1 ? key.toUpperCase() : key;
 }
 
+export function withoutKey(keys: PedalKeys, key: string): PedalKeys {
+  return { next: keys.next.filter((k) => k !== key), back: keys.back.filter((k) => k !== key) };
+}
+
+/** One key never does both, so it leaves the other action. */
+export function withKey(keys: PedalKeys, direction: Direction, key: string): PedalKeys {
+  const others = withoutKey(keys, key);
+  return { ...others, [direction]: [...others[direction], key] };
+}
+
+/** "ArrowLeft" is shown as "Left", and "PageUp" as "Page Up". */
+export function keyLabel(key: string): string {
+  return key.replace(/^Arrow/, '').replace(/([a-z])([A-Z])/g, '$1 $2');
+}
+
 export function directionOf(keys: PedalKeys, key: string): Direction | null {
   return keys.next.includes(key) ? 'next' : keys.back.includes(key) ? 'back' : null;
 }

@@ -1,3 +1,4 @@
+import { beatsPerBar } from '../pulse';
 import type { Song } from '../song';
 
 const DEFAULT_PASS_SECONDS = 180;
@@ -7,12 +8,6 @@ const BARS_PER_LINE = 2;
 const SPEEDS = [
   0.25, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9, 1, 1.1, 1.2, 1.35, 1.5, 1.75, 2, 2.5, 3, 4,
 ];
-
-export function beatsPerBar(timeSig: string): number {
-  if (/^(?:C\||¢)$/i.test(timeSig)) return 2;
-  const [top = ''] = timeSig.split('/');
-  return top.split('+').reduce((sum, part) => sum + Number(part), 0) || 4;
-}
 
 export function passSeconds(
   song: Pick<Song, 'tempoBpm' | 'timeSig'>,
