@@ -124,6 +124,14 @@ export class App {
     return { x: box.x + x * box.width, y: box.y + y * box.height };
   }
 
+  /** Drags the mouse through points on the screen. */
+  async draw(...points) {
+    await this.page.mouse.move(points[0].x, points[0].y);
+    await this.page.mouse.down();
+    for (const { x, y } of points.slice(1)) await this.page.mouse.move(x, y, { steps: 4 });
+    await this.page.mouse.up();
+  }
+
   /** Each notch is 10%. */
   async zoom(notches) {
     const { x, y } = await this.at(0.5, 0.01);

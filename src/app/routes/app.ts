@@ -3,6 +3,7 @@ import { RouterOutlet } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { PagePreparer } from '../services/pages/page-preparer';
 import { LibraryStore } from '../services/storage/library-store';
+import { SettingsStore } from '../services/storage/settings-store';
 import { registerIcons } from './icons';
 
 /** No screen opens until the library has, so that an unreadable one is never shown as empty. */
@@ -32,6 +33,7 @@ export class App {
 
   constructor() {
     void this.store.open();
+    void inject(SettingsStore).load();
     registerIcons();
     inject(PagePreparer);
   }

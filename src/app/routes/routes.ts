@@ -3,6 +3,7 @@ import { GigEdit } from './gig-edit/gig-edit';
 import { Home } from './home/home';
 import type { EditSession } from './parts/edit-session';
 import { Performance } from './performance/performance';
+import { SettingsScreen } from './settings/settings';
 import { SongEdit } from './song-edit/song-edit';
 
 const canDeactivate = [(screen: { session: EditSession }) => screen.session.mayLeave()];
@@ -13,5 +14,6 @@ export const routes: Routes = [
   { path: 'songs/:id', component: SongEdit, canDeactivate },
   { path: 'gigs/:id', component: GigEdit, canDeactivate },
   { path: 'play/:kind/:id', component: Performance },
+  { path: 'settings', component: SettingsScreen },
   { path: '**', redirectTo: '' },
 ];

@@ -18,6 +18,10 @@ h1 span {
   color: var(--hot);
 }
 
+header .icon-button {
+  margin-inline-end: -10px;
+}
+
 ion-segment {
   grid-area: 2 / 1 / 3 / 3;
   grid-auto-columns: 1fr;

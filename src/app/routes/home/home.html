@@ -4,6 +4,9 @@
     <ion-segment-button value="gigs">Gigs</ion-segment-button>
     <ion-segment-button value="songs">Songs</ion-segment-button>
   </ion-segment>
+  <button class="icon-button" aria-label="Settings" (click)="navigation.open('settings')">
+    <ion-icon name="settings" aria-hidden="true" />
+  </button>
 </header>
 
 <!-- An import ends in a message or in Song edit, so nothing else can be started during one. -->

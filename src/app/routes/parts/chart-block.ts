@@ -61,6 +61,9 @@ export class ChartBlock {
       : null;
   });
 
+  /** The elements of its rows, or none while it is far from the screen. */
+  readonly rows = computed(() => this.content()?.rows ?? []);
+
   constructor() {
     effect(() => {
       const transposition = this.transposition();
@@ -69,7 +72,7 @@ export class ChartBlock {
       }
     });
     effect(() => {
-      const rows = this.content()?.rows ?? [];
+      const rows = this.rows();
       this.host.style.height = rows.length > 0 ? '' : this.heightWhileEmpty();
       this.host.replaceChildren(...rows);
     });

@@ -29,6 +29,20 @@ app-chart-sheet {
     position: relative;
   }
 
+  .ink {
+    position: absolute;
+    top: 0;
+    left: 0;
+    z-index: 1;
+    width: 1em;
+    height: 1em;
+    overflow: visible;
+    fill: none;
+    stroke-linecap: round;
+    stroke-linejoin: round;
+    pointer-events: none;
+  }
+
   .chord {
     color: var(--chord, var(--accent));
     font-style: normal;

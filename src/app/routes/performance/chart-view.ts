@@ -11,17 +11,26 @@ import { clampZoom } from '../../models/page-layout';
 import { Playhead } from '../../services/stage/playhead';
 import { SongViews } from '../../services/stage/song-views';
 import { StageCharts } from '../../services/stage/stage-charts';
+import { InkStore } from '../../services/storage/ink-store';
 import { ChartSheet } from '../parts/chart-sheet';
+import { ChartInk } from './chart-ink';
 import type { Movement } from './gestures';
 
 /** The current song's chart. The playhead scrolls it, and hears when a finger does. */
 @Component({
   selector: 'app-chart-view',
-  imports: [ChartSheet],
+  imports: [ChartInk, ChartSheet],
   template: `
     <div #content class="column" [style.--zoom]="zoom()">
+      @if (ink.unreadable()) {
+        <p class="notice error" role="alert">The markings on this song can't be read.</p>
+      }
       @if (charts.chart(); as chart) {
-        <app-chart-sheet [chart]="chart" [transposition]="charts.transposition()" />
+        <app-chart-sheet
+          [appChartInk]="ink"
+          [chart]="chart"
+          [transposition]="charts.transposition()"
+        />
         @if (chart.rows.length === 0) {
           <p>This song has no text yet. Add some with Edit on Home.</p>
         }
@@ -68,6 +77,9 @@ export class ChartView {
   /** The scroller as this view last left them. */
   private known = { top: 0, range: 0, width: 0 };
 
+  readonly surface = viewChild(ChartInk);
+
+  protected readonly ink = inject(InkStore).open(this.playhead.song()?.id ?? '');
   protected readonly charts = inject(StageCharts);
   protected readonly zoom = computed(() => {
     const song = this.playhead.song();

@@ -59,3 +59,8 @@ strong {
   height: 6px;
   background: var(--hot);
 }
+
+.notice {
+  position: absolute;
+  inset: auto 0 0;
+}

@@ -5,6 +5,13 @@
     [attr.aria-label]="'Page ' + view().number"
     [hidden]="state() !== 'ready'"
   ></canvas>
+  @if (state() === 'ready') {
+    <canvas
+      [appPageInk]="ink().strokes()"
+      [size]="playhead.sizeOf(view().page)"
+      aria-hidden="true"
+    ></canvas>
+  }
 </div>
 @if (view().shown) {
   @if (state() === 'failed') {
@@ -14,6 +21,9 @@
     </p>
   } @else if (state() === 'loading') {
     <p class="loading">Preparing page {{ view().number }}…</p>
+  }
+  @if (ink().unreadable()) {
+    <div class="notice error" role="alert">The markings on this page can't be read.</div>
   }
   @if (view().newer) {
     <span class="newer" role="img" aria-label="Newer page"></span>

@@ -10,12 +10,22 @@ import {
   untracked,
   viewChild,
 } from '@angular/core';
-import { type Rect, sameSize, scaled, scaleToFit, type Size } from '../../models/geometry';
+import {
+  contains,
+  type Point,
+  type Rect,
+  sameSize,
+  scaled,
+  scaleToFit,
+  type Size,
+} from '../../models/geometry';
 import type { Placement } from '../../models/page-layout';
-import type { Page } from '../../models/song';
+import { type Page, pageId } from '../../models/song';
 import { PageImages } from '../../services/pages/page-images';
 import { Playhead } from '../../services/stage/playhead';
+import { InkStore } from '../../services/storage/ink-store';
 import { showBitmap } from '../parts/show-bitmap';
+import { PageInk } from './page-ink';
 
 /** A page in the window that is kept ready around the player's place. */
 export interface StagePage {
@@ -42,6 +52,7 @@ const REST_MS = 120;
  */
 @Component({
   selector: 'app-page-view',
+  imports: [PageInk],
   templateUrl: './page-view.html',
   styleUrl: './page-view.css',
   host: {
@@ -52,10 +63,15 @@ const REST_MS = 120;
 })
 export class PageView {
   private readonly images = inject(PageImages);
-  private readonly playhead = inject(Playhead);
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly inks = inject(InkStore);
+  protected readonly playhead = inject(Playhead);
   private readonly canvas = viewChild.required<ElementRef<HTMLCanvasElement>>('canvas');
 
   readonly view = input.required<StagePage>();
+
+  private readonly id = computed(() => pageId(this.view().page));
+  readonly ink = computed(() => this.inks.open(this.id()));
 
   protected readonly state = signal<'loading' | 'ready' | 'failed'>('loading');
   protected readonly windowStyle = computed(() => this.css(this.view().placement.window));
@@ -75,6 +91,15 @@ export class PageView {
       void untracked(() => this.load(wanted, stop.signal));
     });
     inject(DestroyRef).onDestroy(() => showBitmap(this.canvas().nativeElement, null));
+  }
+
+  /** Where the paper is, if this page can be seen at that point. In CSS pixels of the window. */
+  paperAt(point: Point): Rect | null {
+    const { shown } = this.view();
+    if (!shown || this.state() !== 'ready' || !contains(this.host.getBoundingClientRect(), point))
+      return null;
+    const paper = this.canvas().nativeElement.getBoundingClientRect();
+    return contains(paper, point) ? paper : null;
   }
 
   private css({ x, y, width, height }: Rect): string {

@@ -95,6 +95,14 @@ main {
 .notice {
   z-index: 2;
   grid-area: sheet;
+  display: flex;
+  gap: 8px;
+  align-items: center;
   align-self: end;
   pointer-events: none;
+}
+
+.notice button {
+  margin-inline-start: auto;
+  pointer-events: auto;
 }

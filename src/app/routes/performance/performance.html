@@ -9,6 +9,7 @@
     <h1>{{ slot?.song?.title ?? 'Break' }}</h1>
     <span class="muted">{{ details() }}</span>
   </div>
+  <app-beat-flash />
   @if (charts.key(); as key) {
     <span class="key" data-testid="key">{{ key }}</span>
   }
@@ -20,7 +21,7 @@
 <main
   #sheet
   data-testid="sheet"
-  [appGestures]="true"
+  [appGestures]="!pen.tool()"
   (pointerdown)="touch()"
   (wheel)="touch()"
   (tapped)="tap($event)"
@@ -43,8 +44,19 @@
       }
     </section>
   }
+  @if (pen.tool()) {
+    <app-ink-layer [surface]="surface()" (touched)="tools().closePanel()" />
+  }
 </main>
 
-@if (failure(); as failure) {
+@if (inks.failure(); as failure) {
+  <div class="notice error" role="alert">
+    <p>
+      <strong>Couldn't save your markings.</strong> {{ failure.message }} They will be lost if the
+      app closes.
+    </p>
+    <button class="button main" (click)="inks.retry()">Try again</button>
+  </div>
+} @else if (viewFailure(); as failure) {
   <p class="notice error" role="alert"><strong>Couldn't save.</strong> {{ failure.message }}</p>
 }

@@ -14,23 +14,28 @@ import { TOOLBAR_HEIGHT } from '../../models/page-layout';
 import { nextSong, positionLabel, runningOrder } from '../../models/running-order';
 import { songSummary } from '../../models/song';
 import { AutoScroll } from '../../services/stage/auto-scroll';
+import { Metronome } from '../../services/stage/metronome';
 import { Pedal } from '../../services/stage/pedal';
+import { PenTool } from '../../services/stage/pen-tool';
 import { Playhead } from '../../services/stage/playhead';
 import { SongViews } from '../../services/stage/song-views';
 import { StageCharts } from '../../services/stage/stage-charts';
 import { StageScreen } from '../../services/stage/stage-screen';
+import { InkStore } from '../../services/storage/ink-store';
 import { LibraryStore } from '../../services/storage/library-store';
 import { Navigation } from '../parts/navigation';
+import { BeatFlash } from './beat-flash';
 import { ChartView } from './chart-view';
 import { Gestures, type Movement } from './gestures';
+import { InkLayer } from './ink-layer';
 import { ScoreView } from './score-view';
 import { StageTools } from './stage-tools';
 import { Fading, ToolbarFade } from './toolbar-fade';
 
 @Component({
   selector: 'app-performance',
-  imports: [ChartView, Fading, Gestures, IonIcon, ScoreView, StageTools],
-  providers: [AutoScroll, Playhead, StageCharts, ToolbarFade],
+  imports: [ChartView, Fading, BeatFlash, Gestures, InkLayer, IonIcon, ScoreView, StageTools],
+  providers: [AutoScroll, Metronome, PenTool, Playhead, StageCharts, ToolbarFade],
   templateUrl: './performance.html',
   styleUrl: './performance.css',
   host: {
@@ -42,20 +47,24 @@ export class Performance {
   private readonly sheet = viewChild.required<ElementRef<HTMLElement>>('sheet');
   private readonly score = viewChild.required(ScoreView);
   private readonly chartView = viewChild(ChartView);
-  private readonly tools = viewChild.required(StageTools);
+  private readonly inkLayer = viewChild(InkLayer);
+  protected readonly tools = viewChild.required(StageTools);
   private readonly autoScroll = inject(AutoScroll);
   private readonly views = inject(SongViews);
   /** The touch that pauses auto-scroll does nothing else, wherever it lands. */
   private pausingTouch = false;
 
   protected readonly playhead = inject(Playhead);
+  protected readonly pen = inject(PenTool);
+  protected readonly inks = inject(InkStore);
   protected readonly charts = inject(StageCharts);
   protected readonly navigation = inject(Navigation);
   protected readonly fade = inject(ToolbarFade);
   protected readonly toolbarHeight = TOOLBAR_HEIGHT;
   protected readonly summary = songSummary;
 
-  protected readonly failure = computed(() => this.views.failure());
+  protected readonly viewFailure = this.views.failure;
+  protected readonly surface = computed(() => this.chartView()?.surface() ?? this.score());
   protected readonly position = computed(() =>
     positionLabel(this.playhead.slots(), this.playhead.slotIndex()),
   );
@@ -85,7 +94,7 @@ export class Performance {
     if (this.playhead.slots().length === 0) this.navigation.replace('/');
 
     const screen = inject(StageScreen);
-    const stopPedal = inject(Pedal).listen((direction) => this.turn(direction));
+    const stopPedal = inject(Pedal).listen((direction) => direction && this.turn(direction));
     const resizes = new ResizeObserver(() => this.measure());
     screen.enter();
     afterNextRender(() => {
@@ -116,6 +125,7 @@ export class Performance {
   }
 
   private turn(direction: Direction): void {
+    this.inkLayer()?.finish();
     this.chartView()?.notePlace();
     this.playhead.turn(direction);
   }

@@ -1,10 +1,12 @@
-import { Component, computed, inject, linkedSignal } from '@angular/core';
+import { Component, computed, inject, linkedSignal, viewChildren } from '@angular/core';
 import type { Point } from '../../models/geometry';
 import { clampZoom, panToFollow, placePage } from '../../models/page-layout';
 import { shownPages } from '../../models/page-turn';
+import { INK_COLOURS } from '../../models/stroke';
 import { Playhead } from '../../services/stage/playhead';
 import { SongViews } from '../../services/stage/song-views';
 import type { Movement } from './gestures';
+import type { InkSurface, PlacedStroke, StrokeOnScreen } from './ink-surface';
 import { PageView, type StagePage } from './page-view';
 
 /** PDF and photo pages. The gig is one flat list of them, so a new song is a turn like any other. */
@@ -29,7 +31,8 @@ import { PageView, type StagePage } from './page-view';
     }
   `,
 })
-export class ScoreView {
+export class ScoreView implements InkSurface {
+  private readonly pageViews = viewChildren(PageView);
   private readonly playhead = inject(Playhead);
   private readonly views = inject(SongViews);
   /** The sideways pan of a zoomed page. Each song starts centred. */
@@ -52,6 +55,8 @@ export class ScoreView {
       this.playhead.spread(song).twoUp,
     );
   });
+
+  readonly colours = INK_COLOURS;
 
   protected readonly divided = computed(() => this.shown().some(({ area }) => area === 'top'));
 
@@ -85,6 +90,24 @@ export class ScoreView {
     });
   });
 
+  /** A line that crosses onto another page becomes a stroke on each. */
+  place(points: readonly Point[]): PlacedStroke[] {
+    const runs: (PlacedStroke & { points: Point[] })[] = [];
+    let run: (typeof runs)[number] | null = null;
+    for (const point of points) {
+      const under = this.pageAt(point);
+      if (!under) run = null;
+      else if (run?.sheet === under.sheet) run.points.push(point);
+      else runs.push((run = { ...under, points: [point] }));
+    }
+    return runs;
+  }
+
+  strokesNear(point: Point): StrokeOnScreen[] {
+    const under = this.pageAt(point);
+    return under?.sheet.strokes().map((stroke) => ({ ...under, stroke })) ?? [];
+  }
+
   /** Zooms and pans so that the music stays under the fingers. */
   follow({ from, to, scale }: Movement): void {
     const song = this.playhead.song();
@@ -101,5 +124,13 @@ export class ScoreView {
     const pan = panToFollow(paper, device(from), device(to), this.playhead.spread(song), area);
     this.panX.set(pan.x);
     this.playhead.scrollTo(pan.y);
+  }
+
+  private pageAt(point: Point): Pick<PlacedStroke, 'sheet' | 'frame'> | null {
+    for (const view of this.pageViews()) {
+      const frame = view.paperAt(point);
+      if (frame) return { sheet: view.ink(), frame };
+    }
+    return null;
   }
 }

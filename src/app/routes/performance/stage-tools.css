@@ -22,6 +22,17 @@
   color: var(--on-hot);
 }
 
+.live {
+  color: var(--hot);
+}
+
+.swatch {
+  width: 22px;
+  height: 22px;
+  border: 2px solid var(--text);
+  border-radius: 50%;
+}
+
 .panel {
   position: absolute;
   top: 100%;

@@ -1,4 +1,41 @@
 <div appFading class="buttons" role="toolbar" aria-label="Tools">
+  <button
+    class="icon-button"
+    aria-label="Pen"
+    title="Pen"
+    [attr.aria-pressed]="pen.tool() === 'pen'"
+    (click)="pen.toggle('pen')"
+  >
+    <ion-icon name="pen" aria-hidden="true" />
+  </button>
+  <button
+    class="icon-button"
+    aria-label="Eraser"
+    title="Eraser"
+    [attr.aria-pressed]="pen.tool() === 'eraser'"
+    (click)="pen.toggle('eraser')"
+  >
+    <ion-icon name="eraser" aria-hidden="true" />
+  </button>
+  <button
+    class="icon-button"
+    aria-label="Colour"
+    title="Colour"
+    [attr.aria-expanded]="panel() === 'colour'"
+    (click)="toggle('colour')"
+  >
+    <span class="swatch" [style.background]="colours[pen.colour()]"></span>
+  </button>
+  <button
+    class="icon-button"
+    aria-label="Metronome"
+    title="Metronome"
+    [class.live]="metronome.running()"
+    [attr.aria-expanded]="panel() === 'metronome'"
+    (click)="toggle('metronome')"
+  >
+    <ion-icon name="metronome" aria-hidden="true" />
+  </button>
   @if (chartSong()) {
     <button
       class="icon-button"
@@ -32,7 +69,11 @@
 
 @if (panel()) {
   <div class="panel">
-    @if (chartSong(); as song) {
+    @if (panel() === 'colour') {
+      <app-colour-panel (chosen)="closePanel()" />
+    } @else if (panel() === 'metronome') {
+      <app-metronome-panel />
+    } @else if (chartSong(); as song) {
       @if (panel() === 'transpose') {
         <app-transpose-panel [song]="song" />
       } @else if (panel() === 'speed') {

@@ -1,17 +1,22 @@
 import { Component, computed, effect, inject, linkedSignal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
+import { INK_COLOURS } from '../../models/stroke';
 import { AutoScroll } from '../../services/stage/auto-scroll';
+import { Metronome } from '../../services/stage/metronome';
+import { PenTool } from '../../services/stage/pen-tool';
 import { Playhead } from '../../services/stage/playhead';
+import { ColourPanel } from './colour-panel';
+import { MetronomePanel } from './metronome-panel';
 import { SpeedPanel } from './speed-panel';
 import { Fading, ToolbarFade } from './toolbar-fade';
 import { TransposePanel } from './transpose-panel';
 
-type Panel = 'transpose' | 'speed';
+type Panel = 'colour' | 'metronome' | 'transpose' | 'speed';
 
 /** The toolbar's tools, and the one panel that may be open. */
 @Component({
   selector: 'app-stage-tools',
-  imports: [Fading, IonIcon, SpeedPanel, TransposePanel],
+  imports: [Fading, ColourPanel, IonIcon, MetronomePanel, SpeedPanel, TransposePanel],
   templateUrl: './stage-tools.html',
   styleUrl: './stage-tools.css',
   host: { '(document:keydown.escape)': 'closePanel()' },
@@ -20,19 +25,22 @@ export class StageTools {
   private readonly playhead = inject(Playhead);
 
   protected readonly autoScroll = inject(AutoScroll);
-  /** A panel closes with its song, so that it never covers the start of the next. */
-  protected readonly panel = linkedSignal<number, Panel | null>({
-    source: this.playhead.slotIndex,
-    computation: () => null,
-  });
+  protected readonly metronome = inject(Metronome);
+  protected readonly pen = inject(PenTool);
+  protected readonly colours = INK_COLOURS;
   protected readonly chartSong = computed(() => {
     const song = this.playhead.song();
     return song?.kind === 'chordpro' ? song : null;
   });
+  /** A chart's own panels close with it, so that they never cover the start of the next song. */
+  protected readonly panel = linkedSignal<number, Panel | null>({
+    source: this.playhead.slotIndex,
+    computation: (_, before) => (before?.value === 'metronome' ? 'metronome' : null),
+  });
 
   constructor() {
     const fade = inject(ToolbarFade);
-    effect(() => fade.held.set(this.panel() !== null));
+    effect(() => fade.held.set(this.panel() !== null || this.pen.tool() !== null));
   }
 
   closePanel(): void {

@@ -7,6 +7,7 @@ import { asProblem } from '../../models/problem';
 import { newSong, type Song, titleFromFileName } from '../../models/song';
 import { ImageTools } from '../pages/image-tools';
 import { openPdf } from '../pages/pdf-renderer';
+import { SettingsStore } from '../storage/settings-store';
 import { chartFile } from '../storage/song-files';
 import type { Attachments } from '../storage/library-store';
 import type { ChosenFile } from './file-sources';
@@ -33,9 +34,11 @@ function measure(file: Blob): Promise<Size> {
 @Injectable({ providedIn: 'root' })
 export class SongReader {
   private readonly tools = inject(ImageTools);
+  private readonly settings = inject(SettingsStore);
 
   blank(kind: Song['kind']): Song {
-    return newSong(crypto.randomUUID(), Date.now(), { kind });
+    const accidentalPref = this.settings.value().defaultAccidental;
+    return newSong(crypto.randomUUID(), Date.now(), { kind, accidentalPref });
   }
 
   async read(kind: Song['kind'], chosen: ChosenFile): Promise<Draft> {

@@ -1,6 +1,7 @@
 import { Injectable } from '@angular/core';
 import { type Remote, transfer, wrap } from 'comlink';
 import type { Size } from '../../models/geometry';
+import type { Stroke } from '../../models/stroke';
 import type { ImageWorker } from './image.worker';
 
 function startWorker(): Remote<ImageWorker> {
@@ -20,6 +21,10 @@ export class ImageTools {
 
   shrink(source: Blob | ImageBitmap, box: Size): Promise<ImageBitmap> {
     return this.decoder.shrink(handedOver(source), box);
+  }
+
+  ink(strokes: readonly Stroke[], size: Size): Promise<ImageBitmap> {
+    return this.decoder.ink(strokes, size);
   }
 
   encode(source: Blob | ImageBitmap, box: Size, options: ImageEncodeOptions): Promise<Blob> {

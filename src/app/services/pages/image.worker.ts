@@ -1,6 +1,8 @@
 // Decoding, scaling and encoding happen here, so that they never hold up a page turn.
 import { expose, transfer } from 'comlink';
 import { sameSize, shrunkToFit, type Size } from '../../models/geometry';
+import type { Stroke } from '../../models/stroke';
+import { paintInk } from './paint-ink';
 
 /** Draws the image on white, and closes it. */
 function paint(image: ImageBitmap, size: Size): OffscreenCanvas {
@@ -26,6 +28,14 @@ const tools = {
     const size = shrunkToFit(image, box);
     const result = sameSize(size, image) ? image : paint(image, size).transferToImageBitmap();
     return transfer(result, [result]);
+  },
+
+  ink(strokes: readonly Stroke[], size: Size): ImageBitmap {
+    const canvas = new OffscreenCanvas(size.width, size.height);
+    const context = canvas.getContext('2d');
+    if (context) paintInk(context, strokes, size);
+    const image = canvas.transferToImageBitmap();
+    return transfer(image, [image]);
   },
 
   async encode(source: Blob | ImageBitmap, box: Size, options: ImageEncodeOptions): Promise<Blob> {

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 /** The version of everything that the app stores. */
 export const FORMAT = 1;
 
+export const NEWER = 'It was saved by a newer version of the app. Update the app.';
+
 const HEADER_BYTES = 256;
 
 const Versioned = v.object({ format: v.number() });
@@ -32,6 +34,10 @@ export function parseJson(text: string): unknown {
   }
 }
 
+export function isNewer(stored: unknown): boolean {
+  return v.is(Versioned, stored) && stored.format > FORMAT;
+}
+
 export async function makeCopy(revision: number, value: unknown): Promise<StoredCopy> {
   const body = new TextEncoder().encode(JSON.stringify(value));
   return { header: { format: FORMAT, revision, sha256: await sha256(body) }, body };
@@ -44,7 +50,7 @@ export function toBlob({ header, body }: StoredCopy): Blob {
 export async function readHeader(file: Blob): Promise<Header | 'newer' | 'damaged'> {
   const [line = ''] = (await file.slice(0, HEADER_BYTES).text()).split('\n');
   const header = parseJson(line);
-  if (v.is(Versioned, header) && header.format > FORMAT) return 'newer';
+  if (isNewer(header)) return 'newer';
   return v.is(HeaderSchema, header) ? header : 'damaged';
 }
 

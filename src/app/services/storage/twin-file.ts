@@ -3,7 +3,15 @@ import { sameValue } from '../../models/fields';
 import { Problem } from '../../models/problem';
 import { copyPaths } from '../../models/stored-paths';
 import { type DataFiles, WRITE_FAILED } from './file-store';
-import { makeCopy, parseJson, readHeader, type StoredCopy, toBlob, verify } from './stored-copy';
+import {
+  makeCopy,
+  NEWER,
+  parseJson,
+  readHeader,
+  type StoredCopy,
+  toBlob,
+  verify,
+} from './stored-copy';
 
 type Side = 0 | 1;
 
@@ -46,7 +54,7 @@ export class TwinFile<T> {
   async load(): Promise<T> {
     const [a, b] = await Promise.all([this.open(0), this.open(1)]);
     if (a?.header === 'newer' || b?.header === 'newer') {
-      throw new Problem('newer', 'It was saved by a newer version of the app. Update the app.');
+      throw new Problem('newer', NEWER);
     }
     const known = this.current;
     if (known?.other === 'same' && [a, b].every((s) => sameValue(s?.header, known.header))) {

@@ -1,0 +1,235 @@
+import { PNG } from 'pngjs';
+import { PHONE, sideways, TABLET } from './support/browser.ts';
+import { listFiles, settled } from './support/disk.ts';
+import { chart, pdf, verses } from './support/scores.ts';
+import { expect, test } from './support/test.ts';
+
+/** Whether there is red ink within a few pixels of each point. The test pages have no red. */
+async function inked(page, ...points) {
+  const { data, width } = PNG.sync.read(await page.screenshot());
+  return points.map(({ x, y }) => {
+    for (let i = 0; i < 49; i++) {
+      const at =
+        ((Math.round(y) - 3 + Math.floor(i / 7)) * width + Math.round(x) - 3 + (i % 7)) * 4;
+      if (data[at] > 140 && data[at + 1] < 125 && Math.abs(data[at + 1] - data[at + 2]) < 45)
+        return true;
+    }
+    return false;
+  });
+}
+
+/** A point on a page's paper, from fractions of its size. */
+async function on(page, number, x, y) {
+  const box = await page.getByRole('img', { name: `Page ${number}` }).boundingBox();
+  return { x: box.x + x * box.width, y: box.y + y * box.height };
+}
+
+const hasInk = (page, spots, expected = spots.map(() => true)) =>
+  expect
+    .poll(async () => inked(page, ...(await Promise.all(spots.map((s) => on(page, ...s))))))
+    .toEqual(expected);
+
+async function devices(page) {
+  const browser = await page.context().newCDPSession(page);
+  const stylus = (type, point) =>
+    browser.send('Input.dispatchMouseEvent', {
+      type,
+      ...point,
+      pointerType: 'pen',
+      button: 'left',
+      buttons: type === 'mouseReleased' ? 0 : 1,
+      clickCount: 1,
+    });
+  return {
+    stylus,
+    async stroke(from, to) {
+      await stylus('mousePressed', from);
+      await stylus('mouseMoved', to);
+      await stylus('mouseReleased', to);
+    },
+    touch: (type, ...points) =>
+      browser.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: points.map((p, id) => ({ ...p, id })),
+      }),
+  };
+}
+
+test.describe('on a score', () => {
+  test.use({ hasTouch: true });
+  test.beforeEach(async ({ app }) => {
+    await app.importSong('PDF file', await pdf('Score', ['cyan', 'green', 'blue']));
+    await app.play('Songs', 'Score');
+    await app.shows('cyan');
+    await app.button('Pen').click();
+  });
+
+  test('acceptance 11: an erased stroke stays removed, whole, and the others stay', async ({
+    app,
+    page,
+  }) => {
+    const { stroke } = await devices(page);
+    await stroke(await on(page, 1, 0.2, 0.3), await on(page, 1, 0.8, 0.3));
+    await stroke(await on(page, 1, 0.7, 0.2), await on(page, 1, 0.7, 0.4));
+    await app.draw(await on(page, 1, 0.5, 0.7));
+    const spots = [
+      [1, 0.6, 0.3],
+      [1, 0.7, 0.3],
+      [1, 0.5, 0.7],
+    ];
+    await settled(page);
+    await page.reload();
+    await hasInk(page, spots);
+
+    await app.button('Eraser').click();
+    await stroke(await on(page, 1, 0.25, 0.2), await on(page, 1, 0.25, 0.4));
+    await hasInk(page, spots, [false, true, true]);
+    await app.exit();
+    await settled(page);
+    await page.reload();
+    await app.play('Songs', 'Score');
+    await hasInk(page, spots, [false, true, true]);
+  });
+
+  test('a finger draws until a stylus comes; then a palm neither draws, zooms nor turns', async ({
+    app,
+    page,
+  }) => {
+    const { stylus, touch } = await devices(page);
+    await touch('touchStart', await on(page, 1, 0.2, 0.2));
+    await touch('touchMove', await on(page, 1, 0.4, 0.2));
+    await touch('touchEnd');
+
+    const palm = await on(page, 1, 0.9, 0.8);
+    await touch('touchStart', palm);
+    await stylus('mousePressed', await on(page, 1, 0.2, 0.6));
+    await touch('touchStart', palm, await on(page, 1, 0.8, 0.85));
+    await touch('touchMove', palm, await on(page, 1, 0.5, 0.9));
+    await stylus('mouseMoved', await on(page, 1, 0.6, 0.6));
+    await stylus('mouseReleased', await on(page, 1, 0.6, 0.6));
+    await touch('touchEnd');
+    await page.touchscreen.tap(palm.x, palm.y);
+
+    await hasInk(
+      page,
+      [
+        [1, 0.3, 0.2],
+        [1, 0.4, 0.6],
+        [1, 0.9, 0.8],
+        [1, 0.5, 0.9],
+      ],
+      [true, true, false, false],
+    );
+    await expect(app.text('Page 1 of 3')).toBeVisible();
+    await app.press('ArrowRight');
+    await app.shows('green/cyan');
+  });
+
+  test('ink goes to the page under the pen, and stays through rotation, zoom and reordering', async ({
+    app,
+    page,
+  }) => {
+    await app.press('ArrowRight');
+    await app.shows('green/cyan');
+    await app.draw(await on(page, 1, 0.4, 0.2), await on(page, 1, 0.4, 0.8));
+    await page.setViewportSize(sideways(TABLET));
+    await app.shows('cyan|green');
+    await hasInk(
+      page,
+      [
+        [2, 0.4, 0.3],
+        [1, 0.4, 0.7],
+        [1, 0.4, 0.3],
+        [2, 0.4, 0.7],
+      ],
+      [true, true, false, false],
+    );
+    await app.draw(await on(page, 2, 0.6, 0.1));
+
+    await app.exit();
+    await page.setViewportSize(TABLET);
+    await app.edit('Songs', 'Score');
+    await app.button('Move page 2 earlier').click();
+    await app.button('Delete page 2').click();
+    await app.save();
+    await expect.poll(() => listFiles(page, '/DATA/ink')).toHaveLength(2);
+    await app.play('Songs', 'Score');
+    await app.shows('green');
+    await app.zoom(5);
+    await expect(app.text(/161%/)).toBeVisible();
+    await hasInk(
+      page,
+      [
+        [1, 0.4, 0.3],
+        [1, 0.6, 0.1],
+        [1, 0.6, 0.3],
+      ],
+      [true, true, false],
+    );
+  });
+
+  test('a turn in the middle of a stroke leaves it on its own page', async ({ app, page }) => {
+    const { stylus } = await devices(page);
+    const end = await on(page, 1, 0.6, 0.3);
+    await stylus('mousePressed', await on(page, 1, 0.2, 0.3));
+    await stylus('mouseMoved', end);
+    await app.press('ArrowRight', 2);
+    await stylus('mouseReleased', end);
+    await hasInk(page, [[2, 0.4, 0.3]], [false]);
+    await app.press('ArrowLeft', 2);
+    await hasInk(page, [[1, 0.4, 0.3]]);
+  });
+
+  test('a stroke that cannot be saved says so, and is saved on a retry', async ({ app, page }) => {
+    await page.evaluate(() => {
+      const { put } = IDBObjectStore.prototype;
+      window.mend = () => (IDBObjectStore.prototype.put = put);
+      IDBObjectStore.prototype.put = () => {
+        throw new DOMException('Full', 'QuotaExceededError');
+      };
+    });
+    await app.draw(await on(page, 1, 0.5, 0.3));
+    await expect(page.getByRole('alert')).toContainText("Couldn't save your markings");
+    await page.evaluate(() => void window.mend());
+    await app.button('Try again').click();
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    await page.reload();
+    await hasInk(page, [[1, 0.5, 0.3]]);
+  });
+});
+
+test('ink on a chart stays with its word through transposing, zoom, rotation and edits', async ({
+  app,
+  page,
+}) => {
+  const text = `${verses(1)}\n[E]a[B]b[E]c[B]d[E]e[B]f and then the coda`;
+  await app.importSong('ChordPro file', chart('Chart', text));
+  await app.play('Songs', 'Chart');
+  const underCoda = async () => {
+    const { x, y, width, height } = await app.text('coda').boundingBox();
+    return [0.2, 0.8].map((part) => ({ x: x + width * part, y: y + height }));
+  };
+  const marked = (expected = true) =>
+    expect.poll(async () => inked(page, ...(await underCoda()))).toEqual([expected, expected]);
+  await app.button('Pen').click();
+  await app.draw(...(await underCoda()));
+  await app.button('Pen').click();
+  await marked();
+
+  for (const name of ['Transpose', 'Down', 'Transpose']) await app.button(name).click();
+  await marked();
+  await app.zoom(3);
+  await marked();
+  await page.setViewportSize(PHONE);
+  await marked();
+  await app.exit();
+  await app.edit('Songs', 'Chart');
+  await app.fill({ 'ChordPro text': `Intro\n${text}` });
+  await app.save();
+  await page.setViewportSize(TABLET);
+  await app.play('Songs', 'Chart');
+  await marked();
+  await app.button('Eraser').click();
+  await app.draw((await underCoda())[0]);
+  await marked(false);
+});

@@ -1,0 +1,111 @@
+import { Component, DestroyRef, inject, input, output, signal } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import type { Direction } from '../../models/page-turn';
+import {
+  DEFAULT_PEDAL_KEYS,
+  keyLabel,
+  type PedalKeys,
+  withKey,
+  withoutKey,
+} from '../../models/pedal';
+import { Pedal } from '../../services/stage/pedal';
+
+const NAMES = { next: 'Next', back: 'Back' } as const;
+
+/** Maps keys by listening for them, and shows what each press would do on stage. */
+@Component({
+  selector: 'app-pedal-settings',
+  imports: [IonIcon],
+  template: `
+    <p class="muted">
+      Pair your pedal in the system's Bluetooth settings. It types keys, like a keyboard.
+    </p>
+    @for (direction of directions; track direction) {
+      <div class="button-row" role="group" [attr.aria-label]="names[direction]">
+        <h3>{{ names[direction] }}</h3>
+        @for (key of keys()[direction]; track key) {
+          <button
+            class="button key"
+            [attr.aria-label]="'Remove ' + label(key)"
+            (click)="remove(key)"
+          >
+            {{ label(key) }} <ion-icon name="close" aria-hidden="true" />
+          </button>
+        }
+        @if (learning() === direction) {
+          <button class="button main" (click)="learning.set(null)">
+            Press your pedal… (cancel)
+          </button>
+        } @else {
+          <button class="button" (click)="learning.set(direction)">
+            <ion-icon name="add" aria-hidden="true" /> Add key for {{ names[direction] }}
+          </button>
+        }
+      </div>
+    }
+    <p class="notice" role="status">{{ heard() }}</p>
+    <div class="button-row"><button class="button" (click)="reset()">Reset pedal keys</button></div>
+  `,
+  styles: `
+    h3 {
+      width: 100%;
+      margin: 0;
+      font-size: 1rem;
+    }
+    .key {
+      padding-inline: 12px 8px;
+      border: 2px solid var(--muted);
+      background-color: transparent;
+      color: var(--text);
+    }
+    .notice {
+      margin-top: 8px;
+      font-weight: 600;
+    }
+  `,
+})
+export class PedalSettings {
+  private page = 1;
+
+  readonly keys = input.required<PedalKeys>();
+  readonly changed = output<PedalKeys>();
+
+  protected readonly directions = ['next', 'back'] as const;
+  protected readonly names = NAMES;
+  protected readonly label = keyLabel;
+  protected readonly learning = signal<Direction | null>(null);
+  protected readonly heard = signal('Try it: press your pedal now.');
+
+  constructor() {
+    // Tab, Enter and Space keep working the screen unless they are being mapped or are mapped.
+    const wanted = (key: string) =>
+      !!this.learning() || !/^(?:Tab|Enter|Space|Shift|F\d+)$/.test(key);
+    inject(DestroyRef).onDestroy(
+      inject(Pedal).listen((does, key) => this.press(does, key), wanted),
+    );
+  }
+
+  protected remove(key: string): void {
+    this.changed.emit(withoutKey(this.keys(), key));
+  }
+
+  protected reset(): void {
+    this.learning.set(null);
+    this.changed.emit(DEFAULT_PEDAL_KEYS);
+  }
+
+  private press(does: Direction | null, key: string): void {
+    const learning = this.learning();
+    if (learning) {
+      this.learning.set(null);
+      this.changed.emit(withKey(this.keys(), learning, key));
+      const moved = does && does !== learning ? `, and no longer ${NAMES[does]}` : '';
+      this.heard.set(`${keyLabel(key)} is now ${NAMES[learning]}${moved}. Press it to try.`);
+    } else if (does) {
+      this.page = Math.max(1, this.page + (does === 'next' ? 1 : -1));
+      this.heard.set(`${keyLabel(key)}: ${NAMES[does]}, to page ${this.page}`);
+    } else {
+      this.heard.set(`${keyLabel(key)} does nothing yet. Add it above.`);
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import { Component, inject, signal } from '@angular/core';
+import type { Problem } from '../../models/problem';
+import type { Settings } from '../../models/settings';
+import type { Accidental } from '../../models/song';
+import { SettingsStore } from '../../services/storage/settings-store';
+import { Navigation } from '../parts/navigation';
+import { ScreenFrame } from '../parts/screen-frame';
+import { PedalSettings } from './pedal-settings';
+
+@Component({
+  selector: 'app-settings',
+  imports: [PedalSettings, ScreenFrame],
+  templateUrl: './settings.html',
+  host: { class: 'ion-page' },
+})
+export class SettingsScreen {
+  protected readonly store = inject(SettingsStore);
+  protected readonly navigation = inject(Navigation);
+  protected readonly problem = signal<Problem | null>(null);
+  protected readonly accidentals: readonly { value: Accidental; label: string }[] = [
+    { value: 'sharp', label: 'Sharps' },
+    { value: 'flat', label: 'Flats' },
+  ];
+
+  protected async change(fields: Partial<Settings>): Promise<void> {
+    this.problem.set(await this.store.change((settings) => ({ ...settings, ...fields })));
+  }
+}
