@@ -1,5 +1,6 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
+import { degrees, PDFDocument } from 'pdf-lib';
 import { listFiles, readBytes } from './support/disk.ts';
 import { COLOURS, file, pdf, photo, png } from './support/scores.ts';
 import { expect, test } from './support/test.ts';
@@ -40,7 +41,7 @@ test('several PDFs become a song each, and the refused ones are listed', async (
     await pdf('Two', ['blue']),
   ]);
   await expect(app.page.getByRole('alertdialog')).toContainText(
-    /Imported 2 songs.*Broken\.pdf\sIt is not a PDF/,
+    /Imported 2 songs.*Broken\.pdf”\sIt is not a PDF/,
   );
   await app.answer('OK');
   await app.play('Songs', 'Two');
@@ -140,4 +141,28 @@ test('a camera scan takes page after page', async ({ app }) => {
   await app.play('Songs', 'Scan');
   await app.press('ArrowRight');
   await app.shows('green/red');
+});
+
+test('a page’s rotation is obeyed, unless it turns typeset music over', async ({ app }) => {
+  const document = await PDFDocument.load((await pdf('Turned', ['red', 'green', 'blue'])).buffer);
+  const [typeset, drawn, scanned] = document.getPages();
+  for (const page of [typeset, drawn, scanned]) page.setRotation(degrees(180));
+  for (const page of [typeset, scanned])
+    page.drawText('notes '.repeat(50), { x: 20, y: 700, size: 4 });
+  scanned.drawImage(await document.embedPng(new Uint8Array(photo('blue').buffer)), {
+    x: 0,
+    y: 100,
+    width: 200,
+    height: 200,
+  });
+  await app.importSong('PDF file', file('Turned.pdf', await document.save()));
+  await app.play('Songs', 'Turned');
+  for (const ends of [
+    ['red', 'foot'],
+    ['foot', 'green'],
+    ['foot', 'blue'],
+  ]) {
+    await expect.poll(() => app.colours([0.5, 0.015], [0.5, 0.985])).toEqual(ends);
+    await app.press('ArrowRight', 2);
+  }
 });

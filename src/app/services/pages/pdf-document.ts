@@ -2,13 +2,16 @@
 import {
   getDocument,
   GlobalWorkerOptions,
+  OPS,
   PDFDataRangeTransport,
   type PDFDocumentProxy,
+  type PDFPageProxy,
   PDFWorker,
   VerbosityLevel,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { fitted, scaleToFit, shrunkToArea, type Size } from '../../models/geometry';
 import { checkPdfEnds, PDF_END_BYTES, unreadable } from '../../models/import-rules';
+import { readingRotation } from '../../models/page-orientation';
 import { asProblem } from '../../models/problem';
 
 /** iOS blanks a canvas past about 16 Mpx, and all canvases past 256 MB between them. */
@@ -48,6 +51,22 @@ class BlobRanges extends PDFDataRangeTransport {
       .then((bytes) => this.onDataRange(begin, new Uint8Array(bytes)))
       .catch(this.failure.reject);
   }
+}
+
+/**
+ * A page's own rotation is obeyed, unless it would lay typeset music on its side or head. Text on
+ * a scan proves nothing: it may have been recognised before someone turned the page upright.
+ */
+async function uprightRotation(page: PDFPageProxy): Promise<number> {
+  if (page.rotate === 0) return 0;
+  const { items } = await page.getTextContent();
+  const reading = readingRotation(items.filter((item) => 'str' in item));
+  if (reading === null || reading === page.rotate) return page.rotate;
+  const { fnArray } = await page.getOperatorList();
+  const scanned = fnArray.some(
+    (op) => op === OPS.paintImageXObject || op === OPS.paintImageMaskXObject,
+  );
+  return scanned ? page.rotate : reading;
 }
 
 export class PdfDocument {
@@ -101,11 +120,12 @@ export class PdfDocument {
 
   private async draw(number: number, box: Size): Promise<ImageBitmap> {
     const page = await this.pdf.getPage(number);
-    const natural = page.getViewport({ scale: 1 });
+    const rotation = await uprightRotation(page);
+    const natural = page.getViewport({ scale: 1, rotation });
     const size = shrunkToArea(fitted(natural, box), MAX_PIXELS);
     const canvas = Object.assign(document.createElement('canvas'), size);
     try {
-      const viewport = page.getViewport({ scale: scaleToFit(natural, size) });
+      const viewport = page.getViewport({ scale: scaleToFit(natural, size), rotation });
       await page.render({ canvas, viewport }).promise;
       return await createImageBitmap(canvas);
     } finally {
