@@ -44,7 +44,7 @@ test('import fills the details, and refuses what is not UTF-8 text', async ({ ap
     chart('huge', 'x'.repeat(2 ** 20 + 1)),
   ]);
   await expect(page.getByRole('alertdialog')).toContainText(
-    /Couldn't read this file.*latin\.cho\n.*UTF-8.*\n+wide\.cho\n.*UTF-8.*\n+blank\.cho\n.*empty.*\n+huge\.cho\n.*1 MB/,
+    /Couldn't read this file.*latin\.cho”\n.*UTF-8.*\n+“wide\.cho”\n.*UTF-8.*\n+“blank\.cho”\n.*empty.*\n+“huge\.cho”\n.*1 MB/,
   );
   await app.answer('OK');
   await expect(page.getByRole('listitem')).toHaveText([/Ferry.*Dm · 66 BPM · 6\/8 · Slowly/]);

@@ -108,3 +108,31 @@ test('deleting a song takes it out of its gigs and frees its files', async ({ ap
   await expect(app.position).toHaveText('1/1');
   await app.shows('yellow');
 });
+
+test('a double tap deletes one page, not two', async ({ app, page }) => {
+  await app.edit('Songs', 'Étude');
+  await app.button('Delete page 1').hover();
+  for (const clickCount of [1, 2]) {
+    await page.mouse.down({ clickCount });
+    await page.mouse.up({ clickCount });
+    await expect(app.text('3 pages')).toBeVisible();
+  }
+  await app.save();
+  await app.play('Songs', 'Étude');
+  await app.shows('green');
+});
+
+test('going back closes an open dialog, and leaves the form', async ({ app, page }) => {
+  await app.createGig({ Name: 'Spring' }, ['Waltz']);
+  await app.edit('Gigs', 'Spring');
+  for (const [button, dialog] of [
+    ['Add songs', 'ion-modal'],
+    ['Delete gig', 'ion-alert'],
+  ]) {
+    await app.button(button).click();
+    await expect(page.locator(dialog)).toBeVisible();
+    await page.evaluate(() => history.back());
+    await expect(page.locator(dialog)).toHaveCount(0);
+  }
+  await app.save();
+});

@@ -150,6 +150,7 @@ test.describe('on a score', () => {
     await page.setViewportSize(TABLET);
     await app.edit('Songs', 'Score');
     await app.button('Move page 2 earlier').click();
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await app.button('Delete page 2').click();
     await app.save();
     await expect.poll(() => listFiles(page, '/DATA/ink')).toHaveLength(2);

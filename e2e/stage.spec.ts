@@ -170,3 +170,16 @@ test('the screen is kept awake until Exit', async ({ app, page }) => {
   await app.exit();
   await expect.poll(() => page.evaluate(() => window.locks)).toBe(0);
 });
+
+test('a tap that slides still turns, and a gig left by Back resumes', async ({ app, page }) => {
+  await app.createGig({ Name: 'Gig' }, ['Three']);
+  await app.play('Gigs', 'Gig');
+  await app.draw(await app.at(0.95, 0.5), await app.at(0.92, 0.51));
+  await app.shows('green/red');
+  await page.goBack();
+  await app.play('Gigs', 'Gig');
+  await app.shows('green/red');
+  await app.exit();
+  await app.play('Gigs', 'Gig');
+  await app.shows('red');
+});

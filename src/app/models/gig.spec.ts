@@ -51,6 +51,6 @@ test('breaks are not counted, and a song may come twice', () => {
     { id: '3', songId: 's' },
   ];
   const slots = runningOrder(setlist, songs);
-  expect(slots.map((_, index) => positionLabel(slots, index))).toEqual(['1/2', '–/2', '2/2']);
+  expect(slots.map((_, index) => positionLabel(slots, index))).toEqual(['1/2', '1/2', '2/2']);
   expect(slots[1].label).toBe('Set break');
 });

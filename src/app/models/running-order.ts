@@ -20,10 +20,10 @@ export function runningOrder(
   });
 }
 
-/** For example "3/12". */
+/** For example "3/12". A break keeps the number of the song before it. */
 export function positionLabel(slots: readonly Slot[], index: number): string {
-  const slot = slots[index];
-  return `${slot?.song ? slot.number : '–'}/${slots.filter(({ song }) => song).length}`;
+  const songs = (some: readonly Slot[]) => some.filter(({ song }) => song).length;
+  return `${songs(slots.slice(0, index + 1))}/${songs(slots)}`;
 }
 
 export function nextSong(slots: readonly Slot[], index: number): Song | null {

@@ -5,11 +5,13 @@ import { PagePreparer } from '../services/pages/page-preparer';
 import { LibraryStore } from '../services/storage/library-store';
 import { SettingsStore } from '../services/storage/settings-store';
 import { registerIcons } from './icons';
+import { DoubleTapGuard } from './parts/double-tap-guard';
 
 /** No screen opens until the library has, so that an unreadable one is never shown as empty. */
 @Component({
   selector: 'app-root',
   imports: [IonApp, RouterOutlet],
+  hostDirectives: [DoubleTapGuard],
   template: `
     <ion-app>
       @if (store.status() === 'ready') {

@@ -9,11 +9,12 @@
 
 li {
   display: flex;
-  height: 5.25rem;
+  min-height: 5.25rem;
   margin: 0 calc(var(--gutter) - 12px) 0 var(--gutter);
   padding-inline-end: 12px;
   background: linear-gradient(var(--rule), var(--rule)) 0 100% / calc(100% - 12px) 1px no-repeat;
   content-visibility: auto;
+  contain-intrinsic-height: auto 5.25rem;
 }
 
 .play {
@@ -21,6 +22,15 @@ li {
   flex: 1;
   gap: 12px;
   align-items: center;
+}
+
+.two-lines {
+  padding-block: 8px;
+}
+
+.two-lines > :first-child {
+  overflow-wrap: anywhere;
+  white-space: normal;
 }
 
 .date {

@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { AlertController } from '@ionic/angular/alert-controller';
+import { ModalController } from '@ionic/angular/modal-controller';
 import { ToastController } from '@ionic/angular/toast-controller';
 
 export interface Question {
@@ -14,6 +15,7 @@ export interface Question {
 @Injectable({ providedIn: 'root' })
 export class Dialogs {
   private readonly alerts = inject(AlertController);
+  private readonly modals = inject(ModalController);
   private readonly toasts = inject(ToastController);
 
   async confirm({ header, message, yes, no = 'Cancel', destructive }: Question): Promise<boolean> {
@@ -33,10 +35,17 @@ export class Dialogs {
     await alert.onDidDismiss();
   }
 
+  /** Closes the dialog on top, as Cancel would, and says whether there was one. */
+  async closeTop(): Promise<boolean> {
+    const top = (await this.alerts.getTop()) ?? (await this.modals.getTop());
+    void top?.dismiss(undefined, 'cancel');
+    return !!top;
+  }
+
   async toast(message: string): Promise<void> {
-    const toast = await this.toasts.create({ message, duration: 2500 });
-    // Above the buttons at the foot of Home.
-    toast.style.translate = '0 -64px';
+    // Above the buttons at the foot of Home, if that is the screen.
+    const positionAnchor = document.querySelector('footer') ?? undefined;
+    const toast = await this.toasts.create({ message, duration: 2500, positionAnchor });
     await toast.present();
   }
 }

@@ -55,7 +55,8 @@ export class EditSession {
 
   async mayLeave(): Promise<boolean> {
     if (this.finished) return true;
-    if (this.busy()) return false;
+    // With a dialog open, going back means out of the dialog.
+    if (this.busy() || (await this.dialogs.closeTop())) return false;
     if (!this.changed()) return true;
     return this.dialogs.confirm({
       header: 'Discard your changes?',

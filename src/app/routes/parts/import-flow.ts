@@ -7,7 +7,7 @@ import { Importer, type ImportResult, type Refusal } from '../../services/import
 import { Dialogs } from './dialogs';
 
 function list(refusals: readonly Refusal[]): string {
-  return refusals.map(({ name, cause }) => `${name}\n${cause}`).join('\n\n');
+  return refusals.map(({ name, cause }) => `“${name}”\n${cause}`).join('\n\n');
 }
 
 /** Runs a picker and the importer, and tells the user of whatever went wrong on the way. */
@@ -27,7 +27,7 @@ export class ImportFlow {
     const done = saved > 0 ? `Imported ${countOf(saved, 'song')}` : undefined;
     if (unsaved.length > 0) await this.dialogs.tell("Couldn't save", list(unsaved), done);
     if (unreadable.length > 0) {
-      const rest = draft ? 'The other pages were added' : done;
+      const rest = draft ? 'The other pages were added.' : done && `${done}, but not:`;
       await this.dialogs.tell("Couldn't read this file", list(unreadable), rest);
     } else if (done && unsaved.length === 0) {
       await this.dialogs.toast(done);

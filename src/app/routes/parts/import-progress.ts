@@ -23,7 +23,17 @@ import { Importer } from '../../services/import/importer';
     }
     progress {
       width: 100%;
-      accent-color: var(--hot);
+      height: 8px;
+      margin: 6px 0 12px;
+      border: 0;
+      background: var(--raised);
+      appearance: none;
+    }
+    ::-webkit-progress-bar {
+      background: var(--raised);
+    }
+    ::-webkit-progress-value {
+      background: var(--hot);
     }
   `,
 })

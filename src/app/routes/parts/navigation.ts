@@ -1,6 +1,6 @@
 import { Location } from '@angular/common';
 import { inject, Injectable, signal } from '@angular/core';
-import { Router } from '@angular/router';
+import { NavigationEnd, Router } from '@angular/router';
 
 /** Every screen is one step from Home, which is found as it was left. */
 @Injectable({ providedIn: 'root' })
@@ -13,9 +13,17 @@ export class Navigation {
   readonly homeQuery = signal('');
   readonly homeScroll = { gigs: 0, songs: 0 };
 
-  /** Opens a screen from Home. */
+  constructor() {
+    let atHome = false;
+    this.router.events.subscribe((event) => {
+      if (!(event instanceof NavigationEnd)) return;
+      const wasAtHome = atHome;
+      atHome = event.urlAfterRedirects === '/';
+      this.homeIsBehind = !atHome && (wasAtHome || this.homeIsBehind);
+    });
+  }
+
   open(...path: string[]): void {
-    this.homeIsBehind = true;
     void this.router.navigate(path);
   }
 

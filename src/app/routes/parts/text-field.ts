@@ -65,6 +65,7 @@ let count = 0;
     }
     [aria-invalid='true'] {
       border-color: var(--danger);
+      outline-color: var(--danger);
     }
   `,
 })

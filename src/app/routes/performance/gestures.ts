@@ -9,7 +9,8 @@ export interface Movement {
   readonly scale: number;
 }
 
-const TAP_SLOP_PX = 12;
+/** A hurried tap slides. It may slide further where there is nothing to drag. */
+const TAP_SLOP_PX = { pannable: 12, fixed: 60 } as const;
 const TAP_MS = 600;
 /** The share of the width, on each side, where a tap turns the page. */
 const EDGE = 0.28;
@@ -43,6 +44,7 @@ export class Gestures {
 
   /** Off while the pen is on, when pointers belong to the ink. */
   readonly appGestures = input.required<boolean>();
+  readonly pannable = input.required<boolean>();
   readonly tapped = output<Direction | 'middle'>();
   readonly moved = output<Movement>();
 
@@ -58,7 +60,11 @@ export class Gestures {
   protected move(event: PointerEvent): void {
     if (!this.pointers.has(event.pointerId)) return;
     const point = this.pointOf(event);
-    if (this.press && span([this.press, point]) < TAP_SLOP_PX) return;
+    if (
+      this.press &&
+      span([this.press, point]) < TAP_SLOP_PX[this.pannable() ? 'pannable' : 'fixed']
+    )
+      return;
     this.press = null;
     const before = [...this.pointers.values()];
     const after = [...this.pointers.set(event.pointerId, point).values()];

@@ -1,7 +1,7 @@
 @let slot = playhead.slot();
 <header>
   <span appFading>
-    <button class="icon-button" aria-label="Exit" (click)="navigation.home()">
+    <button class="icon-button" aria-label="Exit" (click)="exit()">
       <ion-icon name="close" aria-hidden="true" />
     </button>
   </span>
@@ -22,6 +22,7 @@
   #sheet
   data-testid="sheet"
   [appGestures]="!pen.tool()"
+  [pannable]="zoomedIn()"
   (pointerdown)="touch()"
   (wheel)="touch()"
   (tapped)="tap($event)"

@@ -58,7 +58,7 @@ export class Performance {
   protected readonly pen = inject(PenTool);
   protected readonly inks = inject(InkStore);
   protected readonly charts = inject(StageCharts);
-  protected readonly navigation = inject(Navigation);
+  private readonly navigation = inject(Navigation);
   protected readonly fade = inject(ToolbarFade);
   protected readonly toolbarHeight = TOOLBAR_HEIGHT;
   protected readonly summary = songSummary;
@@ -71,6 +71,10 @@ export class Performance {
   protected readonly upNext = computed(() =>
     nextSong(this.playhead.slots(), this.playhead.slotIndex()),
   );
+  protected readonly zoomedIn = computed(() => {
+    const song = this.playhead.song();
+    return !!song && this.views.of(song).zoom > 1;
+  });
   protected readonly details = computed(() => {
     const song = this.playhead.song();
     if (!song) return '';
@@ -80,7 +84,13 @@ export class Performance {
     );
     const pages = song.pages.length > 1 ? `Page ${shown.join('–')} of ${song.pages.length}` : '';
     const percent = Math.round(zoom * 100);
-    return [pages, percent === 100 ? '' : `${percent}%`, songSummary({ ...song, key: '' })]
+    return [
+      pages,
+      percent === 100 ? '' : `${percent}%`,
+      song.remarks,
+      song.tempoBpm && `${song.tempoBpm} BPM`,
+      song.timeSig,
+    ]
       .filter(Boolean)
       .join(' · ');
   });
@@ -102,11 +112,18 @@ export class Performance {
       resizes.observe(this.sheet().nativeElement);
     });
     inject(DestroyRef).onDestroy(() => {
+      // A gig that is left by Back, which is easily hit by accident, opens again where it was.
+      if (kind !== 'gig') this.playhead.forgetPlace();
       stopPedal();
       resizes.disconnect();
       screen.leave();
       this.views.failure.set(null);
     });
+  }
+
+  protected exit(): void {
+    this.playhead.forgetPlace();
+    this.navigation.home();
   }
 
   protected touch(): void {

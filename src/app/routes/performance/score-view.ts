@@ -75,7 +75,7 @@ export class ScoreView implements InkSurface {
       const spread = this.playhead.spread(song);
       const showing = slot === current ? shown.find((s) => s.page === index) : undefined;
       const area = showing?.area ?? (spread.twoUp ? 'left' : 'whole');
-      const pan = { x: this.panX(), y: showing?.scroll ?? 0 };
+      const pan = { x: spread.twoUp ? 0.5 : this.panX(), y: showing?.scroll ?? 0 };
       return {
         key: `${slot}:${index}`,
         page,

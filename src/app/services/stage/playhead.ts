@@ -37,23 +37,29 @@ export class Playhead {
   chartOverflow: () => number = () => 0;
 
   constructor() {
-    effect(() => this.bookmark.write(this.performance, this.position()));
+    effect(() => {
+      const at = this.position();
+      if (this.performance) this.bookmark.write(this.performance, at);
+    });
     effect(() => {
       const [slots, from] = [this.slots(), this.slotIndex()];
       const ahead = [...slots.slice(from), ...slots.slice(0, from).reverse()];
       this.preparer.onStage.set(ahead.flatMap(({ song }) => song?.pages ?? []));
     });
-    inject(DestroyRef).onDestroy(() => {
-      this.bookmark.clear();
-      this.preparer.onStage.set(null);
-    });
+    inject(DestroyRef).onDestroy(() => this.preparer.onStage.set(null));
   }
 
   start(performance: string, slots: readonly Slot[]): void {
-    this.performance = performance;
+    // The place means nothing once the setlist has been changed.
+    this.performance = [performance, ...slots.map(({ id }) => id)].join();
     this.slots.set(slots);
-    const kept = this.bookmark.read(performance);
+    const kept = this.bookmark.read(this.performance);
     if (kept && isOnCourse(kept, this.course())) this.position.set(kept);
+  }
+
+  forgetPlace(): void {
+    this.performance = '';
+    this.bookmark.clear();
   }
 
   turn(direction: Direction): void {
