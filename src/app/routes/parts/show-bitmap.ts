@@ -1,5 +1,6 @@
 /** Hands a bitmap to a canvas without a copy. Null frees the one that it holds. */
 export function showBitmap(canvas: HTMLCanvasElement, bitmap: ImageBitmap | null): void {
-  if (bitmap) Object.assign(canvas, { width: bitmap.width, height: bitmap.height });
+  // Given null, Chromium makes a blank image of the canvas's size, which takes 20 ms for a page.
+  Object.assign(canvas, { width: bitmap?.width ?? 1, height: bitmap?.height ?? 1 });
   canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
 }

@@ -7,15 +7,16 @@ p {
   left: 0;
 }
 
+/* Under the score view's cover. A transparent layer's image would be uploaded only at the turn. */
 :host {
+  z-index: -2;
   overflow: hidden;
-  opacity: 0;
   pointer-events: none;
   will-change: opacity;
 }
 
 :host(.shown) {
-  opacity: 1;
+  z-index: 0;
 }
 
 .paper {

@@ -6,7 +6,7 @@ import {
   ElementRef,
   inject,
   input,
-  signal,
+  linkedSignal,
   untracked,
   viewChild,
 } from '@angular/core';
@@ -45,10 +45,13 @@ export interface StagePage {
 
 /** A pinch or a rotation must rest this long before the page is rendered for it. */
 const REST_MS = 120;
+/** A page that is not shown yet lets the one that is reach the screen first. */
+const GIVE_WAY_MS = 50;
 
 /**
- * One page, on a canvas that never holds another. Pages that are not shown are laid out and
- * transparent, so a turn draws nothing: it only changes which layers are seen.
+ * One page at a time. Pages that are not shown are laid out and covered, so a turn draws nothing:
+ * it only changes which layers are seen. The canvas is reused, because one that is thrown away
+ * holds a page of memory until it is collected. It is hidden until it holds the right page.
  */
 @Component({
   selector: 'app-page-view',
@@ -73,7 +76,10 @@ export class PageView {
   private readonly id = computed(() => pageId(this.view().page));
   readonly ink = computed(() => this.inks.open(this.id()));
 
-  protected readonly state = signal<'loading' | 'ready' | 'failed'>('loading');
+  protected readonly state = linkedSignal<string, 'loading' | 'ready' | 'failed'>({
+    source: this.id,
+    computation: () => 'loading',
+  });
   protected readonly windowStyle = computed(() => this.css(this.view().placement.window));
   protected readonly paperStyle = computed(() => {
     const { window, paper } = this.view().placement;
@@ -85,6 +91,7 @@ export class PageView {
 
   constructor() {
     effect((onCleanup) => {
+      this.id();
       const wanted = this.wanted();
       const stop = new AbortController();
       onCleanup(() => stop.abort());
@@ -109,8 +116,8 @@ export class PageView {
 
   /** First the fastest image, then a sharper one if the stage has room for more detail. */
   private async load(wanted: Size, signal: AbortSignal): Promise<void> {
-    const { page, detail } = this.view();
-    const rest = () => new Promise((resolve) => setTimeout(resolve, REST_MS));
+    const { page, detail, shown } = this.view();
+    const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
     const demand = (delay: number) => ({ signal, priority: () => this.view().distance + delay });
     const show = (bitmap: ImageBitmap) => {
       if (signal.aborted) return bitmap.close();
@@ -120,7 +127,7 @@ export class PageView {
     };
     try {
       const showing = this.state() === 'ready';
-      if (showing) await rest();
+      if (showing || !shown) await wait(showing ? REST_MS : GIVE_WAY_MS);
       signal.throwIfAborted();
       if (!showing || detail === 1) show(await this.images.quick(page, wanted, demand(0)));
       const needsDetail = Math.abs(scaleToFit(this.playhead.sizeOf(page), wanted) - 1) > 0.02;

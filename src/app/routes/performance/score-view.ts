@@ -1,5 +1,6 @@
 import { Component, computed, inject, linkedSignal, viewChildren } from '@angular/core';
 import type { Point } from '../../models/geometry';
+import { inLanes, type Lane } from '../../models/lanes';
 import { clampZoom, panToFollow, placePage } from '../../models/page-layout';
 import { shownPages } from '../../models/page-turn';
 import { INK_COLOURS } from '../../models/stroke';
@@ -14,12 +15,21 @@ import { PageView, type StagePage } from './page-view';
   selector: 'app-score-view',
   imports: [PageView],
   template: `
-    @for (page of pages(); track page.key) {
-      <app-page-view [view]="page" />
+    @for (lane of lanes(); track lane.id) {
+      <app-page-view [view]="lane.item" />
     }
     <hr aria-label="Half-page turn" [hidden]="!divided()" />
   `,
   styles: `
+    /* Covers the pages that are ready and not shown. */
+    :host::before {
+      position: absolute;
+      z-index: -1;
+      inset: -1px;
+      background: var(--ground);
+      content: '';
+      will-change: transform;
+    }
     hr {
       position: absolute;
       inset: calc(50% - 2px) 0 auto;
@@ -61,16 +71,17 @@ export class ScoreView implements InkSurface {
   protected readonly divided = computed(() => this.shown().some(({ area }) => area === 'top'));
 
   /** What is shown, and what the next two turns forward and one turn back can show. */
-  protected readonly pages = computed<StagePage[]>(() => {
+  private readonly pages = computed<StagePage[]>(() => {
     const viewport = this.playhead.viewport();
     if (!viewport) return [];
     const [all, shown, current] = [this.allPages(), this.shown(), this.playhead.slotIndex()];
     const first = all.findIndex(({ slot }) => slot >= current);
     const here = first < 0 ? all.length : first + (shown[0]?.page ?? 0);
     const abreast = viewport.landscape ? 2 : 1;
-    const start = Math.max(0, here - abreast);
+    const count = 2 * abreast + 2;
+    const start = Math.max(0, Math.min(here - abreast, all.length - count));
 
-    return all.slice(start, here + abreast + 2).map(({ song, slot, page, index }, offset) => {
+    return all.slice(start, start + count).map(({ song, slot, page, index }, offset) => {
       const ahead = start + offset - here;
       const spread = this.playhead.spread(song);
       const showing = slot === current ? shown.find((s) => s.page === index) : undefined;
@@ -88,6 +99,12 @@ export class ScoreView implements InkSurface {
         distance: ahead < 0 ? abreast - ahead : ahead,
       };
     });
+  });
+
+  /** Each page keeps its view, and one that enters takes over from one that left. */
+  protected readonly lanes = linkedSignal<StagePage[], Lane<StagePage>[]>({
+    source: this.pages,
+    computation: (pages, before) => inLanes(before?.value ?? [], pages),
   });
 
   /** A line that crosses onto another page becomes a stroke on each. */
