@@ -46,7 +46,7 @@ test('a stale form brings back neither a deleted page nor a deleted song', () =>
   const without = deleteSong(library, 's');
   expect(() => edit(without, { key: 'G' })).toThrow('deleted');
   expect(
-    saveGig(without, { base: null, edited: { ...gig, id: 'h' } }).gigs[1].setlist,
+    saveGig(without, { base: null, edited: { ...gig, id: 'h' } }, false).gigs[1].setlist,
   ).toHaveLength(1);
 });
 
@@ -65,4 +65,17 @@ test('the pages of an upcoming gig are prepared before those of a newer song', (
     ...pages,
     ...newer.pages,
   ]);
+});
+
+test.each([
+  [4, false, 'new', true],
+  [5, false, 'new', false],
+  [5, true, 'new', true],
+  [7, false, 'new', false],
+  [7, false, 'g0', true],
+])('with %i gigs, unlimited: %s, saving %s is allowed: %s', (count, unlimited, id, allowed) => {
+  const gigs = Array.from({ length: count }, (_, i) => newGig(`g${i}`, 0));
+  const save = () => saveGig({ songs: [], gigs }, { base: null, edited: newGig(id, 0) }, unlimited);
+  if (allowed) expect(save).not.toThrow();
+  else expect(save).toThrow('5 gigs');
 });

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { type Edit, mergeEdit } from './edit';
+import { FREE_GIGS } from './entitlement';
 import { type Gig, GigSchema } from './gig';
 import { Problem } from './problem';
 import { pageId, type Song, SongSchema, type SongView } from './song';
@@ -59,9 +60,12 @@ export function deleteSong(library: Library, id: string): Library {
   };
 }
 
-/** A gig that another tab deleted meanwhile is saved as a new one. */
-export function saveGig(library: Library, edit: Edit<Gig>): Library {
+/** The cap stops only new gigs. One that another tab deleted meanwhile is new again. */
+export function saveGig(library: Library, edit: Edit<Gig>, unlimited: boolean): Library {
   const current = library.gigs.find(({ id }) => id === edit.edited.id);
+  if (!current && !unlimited && library.gigs.length >= FREE_GIGS) {
+    throw new Problem('cap', `The free app holds ${FREE_GIGS} gigs.`);
+  }
   const songs = new Set(library.songs.map(({ id }) => id));
   const merged = current ? mergeEdit(current, edit) : edit.edited;
   const gig = withoutMissingSongs(merged, (songId) => songs.has(songId));

@@ -1,5 +1,5 @@
 export type ProblemKind =
-  'unreadable' | 'storage' | 'damaged' | 'newer' | 'conflict' | 'gone' | 'permission';
+  'unreadable' | 'storage' | 'damaged' | 'newer' | 'conflict' | 'gone' | 'permission' | 'cap';
 
 /** A failure that the app expects, with a message written for the musician. */
 export class Problem extends Error {

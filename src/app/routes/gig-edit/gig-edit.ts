@@ -3,6 +3,7 @@ import { Component, inject, signal } from '@angular/core';
 import { form, FormField, validateStandardSchema } from '@angular/forms/signals';
 import { ActivatedRoute } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
+import { ModalController } from '@ionic/angular/modal-controller';
 import * as v from 'valibot';
 import { sameValue } from '../../models/fields';
 import { duplicateGig, type Gig, gigForm, GigFormSchema, newGig } from '../../models/gig';
@@ -12,6 +13,7 @@ import { EditSession } from '../parts/edit-session';
 import { Navigation } from '../parts/navigation';
 import { ScreenFrame } from '../parts/screen-frame';
 import { TextField } from '../parts/text-field';
+import { showPaywall } from '../paywall/paywall';
 import { SetlistEditor } from './setlist-editor';
 
 @Component({
@@ -23,6 +25,7 @@ import { SetlistEditor } from './setlist-editor';
 export class GigEdit {
   private readonly store = inject(LibraryStore);
   private readonly dialogs = inject(Dialogs);
+  private readonly modals = inject(ModalController);
   private readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id');
 
   protected readonly navigation = inject(Navigation);
@@ -50,8 +53,7 @@ export class GigEdit {
       if (!(await this.dialogs.confirm(question)) || !(await this.storeForm())) return;
     }
     const copy = duplicateGig(this.gig, () => crypto.randomUUID(), new Date());
-    if (!(await this.session.attempt(() => this.store.saveGig({ base: null, edited: copy }))))
-      return;
+    if (!(await this.storeGig(null, copy))) return;
     this.session.finish('gigs', copy.id);
     await this.dialogs.toast('This is the copy. Set its name and date.');
   }
@@ -71,13 +73,19 @@ export class GigEdit {
     if (!this.session.check(this.form)) return false;
     const details = v.parse(GigFormSchema, this.form().value());
     const edited: Gig = { ...this.gig, ...details, setlist: this.setlist() };
-    const saved = await this.session.attempt((overwrite) =>
-      this.store.saveGig({ base: this.base, edited, overwrite }),
-    );
+    const saved = await this.storeGig(this.base, edited);
     if (saved) {
       this.base = this.gig = edited;
       this.form().value.set(details);
     }
     return saved;
+  }
+
+  /** At the cap the Paywall opens over the form, and the save goes on after a purchase. */
+  private async storeGig(base: Gig | null, edited: Gig): Promise<boolean> {
+    const attempt = () =>
+      this.session.attempt((overwrite) => this.store.saveGig({ base, edited, overwrite }));
+    if (await attempt()) return true;
+    return this.session.problem()?.kind === 'cap' && (await showPaywall(this.modals)) && attempt();
   }
 }

@@ -29,5 +29,8 @@
         </label>
       }
     </div>
+
+    <h2 class="section-head">Subscription</h2>
+    <app-subscription-status class="stack" />
   </main>
 </app-screen-frame>

@@ -6,10 +6,11 @@ import { SettingsStore } from '../../services/storage/settings-store';
 import { Navigation } from '../parts/navigation';
 import { ScreenFrame } from '../parts/screen-frame';
 import { PedalSettings } from './pedal-settings';
+import { SubscriptionStatus } from './subscription-status';
 
 @Component({
   selector: 'app-settings',
-  imports: [PedalSettings, ScreenFrame],
+  imports: [PedalSettings, ScreenFrame, SubscriptionStatus],
   templateUrl: './settings.html',
   host: { class: 'ion-page' },
 })

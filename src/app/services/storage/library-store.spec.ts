@@ -2,6 +2,7 @@ import { Injector } from '@angular/core';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { newGig } from '../../models/gig';
 import { newSong } from '../../models/song';
+import { EntitlementStore } from '../billing/entitlement-store';
 import { CACHE_BYTES, PageCache } from '../pages/page-cache';
 import { CacheFiles, DataFiles } from './file-store';
 import { current, Disk, FAULTS, idle } from './filesystem.fake';
@@ -21,7 +22,9 @@ Object.assign(navigator, { storage: { persist } });
 
 const COPIES = ['DATA/library.a.jsonl', 'DATA/library.b.jsonl'];
 const services = () =>
-  Injector.create({ providers: [LibraryStore, DataFiles, CacheFiles, PendingFiles, PageCache] });
+  Injector.create({
+    providers: [LibraryStore, DataFiles, CacheFiles, PendingFiles, PageCache, EntitlementStore],
+  });
 
 async function start(injector = services()) {
   const store = injector.get(LibraryStore);
@@ -145,6 +148,19 @@ test('two tabs keep each other’s songs', async () => {
   const [one, two] = [await start(), await start()];
   await Promise.all([addSong(one, 'a'), addSong(two, 'b'), addSong(one, 'c')]);
   expect(titles(await start())).toEqual(['a', 'b', 'c']);
+});
+
+test('two tabs cannot get round the gig cap', async () => {
+  const tabs = [await start(), await start()];
+  const outcomes = await Promise.all(
+    [...'abcdefg'].map((id, i) => tabs[i % 2].saveGig({ base: null, edited: newGig(id, 0) })),
+  );
+  expect(outcomes.map((problem) => problem?.kind ?? 'saved')).toEqual([
+    ...Array(5).fill('saved'),
+    'cap',
+    'cap',
+  ]);
+  expect((await start()).gigs()).toHaveLength(5);
 });
 
 test('a save asks the browser to keep the storage', async () => {

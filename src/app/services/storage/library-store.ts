@@ -7,6 +7,7 @@ import { asProblem, messageOf, type Problem } from '../../models/problem';
 import { sortByTitle } from '../../models/search';
 import type { Song, SongView } from '../../models/song';
 import { filePath, freedPaths, LIBRARY_NAME } from '../../models/stored-paths';
+import { EntitlementStore } from '../billing/entitlement-store';
 import { PageCache } from '../pages/page-cache';
 import { DataFiles, WRITE_FAILED } from './file-store';
 import { PendingFiles } from './pending-files';
@@ -24,6 +25,7 @@ export class LibraryStore {
   private readonly files = inject(DataFiles);
   private readonly pending = inject(PendingFiles);
   private readonly cache = inject(PageCache);
+  private readonly entitlements = inject(EntitlementStore);
   private readonly twin = new TwinFile(this.files, LIBRARY_NAME, LibrarySchema, EMPTY_LIBRARY);
   private readonly otherTabs = new BroadcastChannel(LIBRARY_NAME);
   private readonly state = signal(EMPTY_LIBRARY);
@@ -75,8 +77,9 @@ export class LibraryStore {
     return this.change((library) => rules.deleteSong(library, id));
   }
 
-  saveGig(edit: Edit<Gig>): Promise<Outcome> {
-    return this.change((library) => rules.saveGig(library, edit));
+  async saveGig(edit: Edit<Gig>): Promise<Outcome> {
+    await this.entitlements.loaded;
+    return this.change((library) => rules.saveGig(library, edit, this.entitlements.unlimited()));
   }
 
   deleteGig(id: string): Promise<Outcome> {

@@ -1,0 +1,88 @@
+import * as v from 'valibot';
+import { PRODUCTS } from './store-listing';
+
+export const FREE_GIGS = 5;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+/** Google Play tells an app no expiry date, so its word is good for this long. */
+const UNDATED_MS = 14 * DAY_MS;
+/** Apple's billing grace period runs past the expiry date. It is asked again daily. */
+const GRACE_MS = DAY_MS;
+
+export const EntitlementSchema = v.object({
+  active: v.boolean(),
+  productId: v.string(),
+  expiresAt: v.number(),
+  lastCheckedAt: v.number(),
+});
+export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
+
+export const NO_ENTITLEMENT: Entitlement = {
+  active: false,
+  productId: '',
+  expiresAt: 0,
+  lastCheckedAt: 0,
+};
+
+export type Store = 'ios' | 'android';
+
+/** The fields of a store's transaction that decide anything. */
+export interface Purchase {
+  readonly productIdentifier: string;
+  readonly purchaseState?: string;
+  readonly expirationDate?: string;
+  readonly revocationDate?: string;
+  readonly subscriptionState?: string;
+}
+
+export function isOurs({ productIdentifier }: Purchase): boolean {
+  return PRODUCTS.some(({ id }) => id === productIdentifier);
+}
+
+/** Android's states are "1" for paid and "2" for pending. */
+export function isPaid({ purchaseState }: Purchase): boolean {
+  return purchaseState === '1';
+}
+
+export function isPending(purchase: Purchase): boolean {
+  return isOurs(purchase) && purchase.purchaseState === '2';
+}
+
+/** iOS's own `isActive` is not used: it stays true after a refund. */
+function validUntil(purchase: Purchase, store: Store, now: number): number {
+  if (store === 'android') return isPaid(purchase) ? now + UNDATED_MS : 0;
+  if (purchase.revocationDate || purchase.subscriptionState === 'revoked') return 0;
+  if (purchase.subscriptionState === 'inGracePeriod') return now + GRACE_MS;
+  return Date.parse(purchase.expirationDate ?? '') || 0;
+}
+
+export function entitlementFrom(
+  purchases: readonly Purchase[],
+  store: Store,
+  now: number,
+): Entitlement {
+  const [best] = purchases
+    .filter(isOurs)
+    .map((purchase) => ({
+      productId: purchase.productIdentifier,
+      expiresAt: validUntil(purchase, store, now),
+    }))
+    .filter(({ expiresAt }) => expiresAt > now)
+    .sort((a, b) => b.expiresAt - a.expiresAt);
+  return { ...NO_ENTITLEMENT, ...best, active: !!best, lastCheckedAt: now };
+}
+
+export function isEntitled({ active, expiresAt }: Entitlement, now: number): boolean {
+  return active && now < expiresAt;
+}
+
+/** Both stores reject a purchase that is cancelled or pending, each in words of its own. */
+export function whyNotBought(error: {
+  message?: string;
+  code?: string;
+}): 'cancelled' | 'pending' | 'owned' | 'failed' {
+  if (error.code === 'USER_CANCELED' || error.message === 'User cancelled') return 'cancelled';
+  if (error.message === 'Purchase is pending' || error.message === 'Transaction pending')
+    return 'pending';
+  return error.code === 'ITEM_ALREADY_OWNED' ? 'owned' : 'failed';
+}

@@ -1,0 +1,11 @@
+// What must match the listings in App Store Connect and the Play Console.
+// docs/phone-apps.md says how to set them up.
+
+export const PRODUCTS = [
+  { id: 'unlimited_gigs_monthly', name: 'Monthly', period: 'month' },
+  { id: 'unlimited_gigs_yearly', name: 'Yearly', period: 'year' },
+] as const;
+
+/** Replace both before submitting to a store. */
+export const TERMS_URL = 'https://example.com/terms';
+export const PRIVACY_URL = 'https://example.com/privacy';

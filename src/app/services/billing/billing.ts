@@ -1,0 +1,136 @@
+import { inject, Injectable, signal } from '@angular/core';
+import { App } from '@capacitor/app';
+import { NativePurchases, PURCHASE_TYPE, type Transaction } from '@capgo/native-purchases';
+import {
+  entitlementFrom,
+  isOurs,
+  isPaid,
+  isPending,
+  type Store,
+  whyNotBought,
+} from '../../models/entitlement';
+import { PRODUCTS } from '../../models/store-listing';
+import { EntitlementStore } from './entitlement-store';
+
+export type Offer = (typeof PRODUCTS)[number] & {
+  /** In the store's own words and currency. */
+  readonly price: string;
+  /** Google Play's base plan. */
+  readonly plan?: string;
+};
+
+export type Unavailable = 'no-store' | 'offline' | 'unreachable';
+export type BillingOutcome =
+  Unavailable | 'subscribed' | 'cancelled' | 'pending' | 'none' | 'failed';
+
+const SUBSCRIPTIONS = { productType: PURCHASE_TYPE.SUBS };
+/** The Android plugin leaves a call unanswered when it fails in certain ways. */
+const PATIENCE_MS = 20_000;
+
+function answered<T>(call: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The store did not answer.')), PATIENCE_MS);
+    void call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** The only contact with the stores. It shows nothing: the Paywall words its outcomes. */
+@Injectable({ providedIn: 'root' })
+export class Billing {
+  private readonly entitlements = inject(EntitlementStore);
+  private queue: Promise<unknown> = Promise.resolve();
+
+  /** A purchase is waiting for a payment or a parent's approval. */
+  readonly pending = signal(false);
+
+  /** Checks in the background: now, on resume, on reconnecting, and when iOS reports a change. */
+  watch(): void {
+    const { store } = this.entitlements;
+    if (!store) return;
+    const check = () => void this.withStore((at) => this.check(at));
+    check();
+    addEventListener('online', check);
+    void App.addListener('resume', check);
+    if (store === 'ios') void NativePurchases.addListener('transactionUpdated', check);
+  }
+
+  offers(): Promise<Offer[] | Unavailable> {
+    return this.withStore(async (store) => {
+      const productIdentifiers = PRODUCTS.map(({ id }) => id);
+      const { products } = await answered(
+        NativePurchases.getProducts({ ...SUBSCRIPTIONS, productIdentifiers }),
+      );
+      const offers = PRODUCTS.flatMap((product): Offer[] => {
+        // Android lists each offer, with the product in `planIdentifier` and the plan in `identifier`.
+        const android = store === 'android';
+        const found = products.find(
+          (p) => (android ? p.planIdentifier : p.identifier) === product.id && !p.offerId,
+        );
+        return found
+          ? [{ ...product, price: found.priceString, plan: android ? found.identifier : undefined }]
+          : [];
+      });
+      return offers.length > 0 ? offers : 'unreachable';
+    });
+  }
+
+  buy({ id, plan }: Offer): Promise<BillingOutcome> {
+    return this.withStore(async (store) => {
+      let purchase: Transaction;
+      try {
+        purchase = await NativePurchases.purchaseProduct({
+          ...SUBSCRIPTIONS,
+          productIdentifier: id,
+          planIdentifier: plan,
+        });
+      } catch (error) {
+        const why = whyNotBought(error as Error);
+        if (why === 'pending') this.pending.set(true);
+        return why === 'owned' ? this.check(store) : why;
+      }
+      // iOS can hand back an old, expired transaction in place of a new one.
+      if (!entitlementFrom([purchase], store, Date.now()).active) return 'failed';
+      return this.record([purchase], store);
+    });
+  }
+
+  restore(): Promise<BillingOutcome> {
+    return this.withStore(async (store) => {
+      // Only iOS has anything to fetch again. It may ask for a password, so it is not hurried.
+      if (store === 'ios') await NativePurchases.restorePurchases();
+      return this.check(store);
+    });
+  }
+
+  /**
+   * One call at a time. On Android each call closes the connection of the one before, so the check
+   * on resume would otherwise lose the answer to the purchase that the user is coming back from.
+   */
+  private withStore<T>(job: (store: Store) => Promise<T>): Promise<T | Unavailable> {
+    const { store } = this.entitlements;
+    // In a browser the plugin pretends that every purchase succeeds, so it is never called there.
+    if (!store) return Promise.resolve('no-store');
+    const result = this.queue.then<T | Unavailable>(() =>
+      navigator.onLine ? job(store).catch(() => 'unreachable' as const) : 'offline',
+    );
+    this.queue = result;
+    return result;
+  }
+
+  private async check(store: Store): Promise<BillingOutcome> {
+    const current = { ...SUBSCRIPTIONS, onlyCurrentEntitlements: true };
+    return this.record((await answered(NativePurchases.getPurchases(current))).purchases, store);
+  }
+
+  private async record(purchases: readonly Transaction[], store: Store): Promise<BillingOutcome> {
+    const entitlement = entitlementFrom(purchases, store, Date.now());
+    await this.entitlements.record(entitlement);
+    this.pending.set(!entitlement.active && purchases.some(isPending));
+    // Google refunds a purchase that is not acknowledged. One that fails is found by the next check.
+    for (const { isAcknowledged, purchaseToken } of purchases.filter(isOurs).filter(isPaid)) {
+      if (isAcknowledged || !purchaseToken) continue;
+      await answered(NativePurchases.acknowledgePurchase({ purchaseToken })).catch(() => null);
+    }
+    return entitlement.active ? 'subscribed' : this.pending() ? 'pending' : 'none';
+  }
+}
