@@ -1,11 +1,17 @@
 import { Component, computed, inject } from '@angular/core';
 import { RouterOutlet } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
+import { BackButton } from '../services/back-button';
+import { Billing } from '../services/billing/billing';
+import { OpenDraft } from '../services/import/open-draft';
+import { ParkedScan } from '../services/import/parked-scan';
 import { PagePreparer } from '../services/pages/page-preparer';
 import { LibraryStore } from '../services/storage/library-store';
 import { SettingsStore } from '../services/storage/settings-store';
 import { registerIcons } from './icons';
+import { Dialogs } from './parts/dialogs';
 import { DoubleTapGuard } from './parts/double-tap-guard';
+import { Navigation } from './parts/navigation';
 
 /** No screen opens until the library has, so that an unreadable one is never shown as empty. */
 @Component({
@@ -27,6 +33,11 @@ import { DoubleTapGuard } from './parts/double-tap-guard';
   `,
 })
 export class App {
+  private readonly dialogs = inject(Dialogs);
+  private readonly navigation = inject(Navigation);
+  private readonly openDraft = inject(OpenDraft);
+  private readonly parkedScan = inject(ParkedScan);
+
   protected readonly store = inject(LibraryStore);
   protected readonly problem = computed(() => {
     const status = this.store.status();
@@ -38,5 +49,17 @@ export class App {
     void inject(SettingsStore).load();
     registerIcons();
     inject(PagePreparer);
+    inject(Billing).watch();
+    inject(BackButton).listen(
+      async () => (await this.dialogs.closeTop()) || this.navigation.leave(),
+    );
+    void this.resumeScan();
+  }
+
+  private async resumeScan(): Promise<void> {
+    const draft = await this.parkedScan.take();
+    if (!draft) return;
+    this.openDraft.open(draft);
+    this.navigation.open('songs', draft.song.id);
   }
 }

@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { ActionSheetController } from '@ionic/angular/action-sheet-controller';
 import { AlertController } from '@ionic/angular/alert-controller';
 import { ModalController } from '@ionic/angular/modal-controller';
 import { ToastController } from '@ionic/angular/toast-controller';
@@ -15,6 +16,7 @@ export interface Question {
 @Injectable({ providedIn: 'root' })
 export class Dialogs {
   private readonly alerts = inject(AlertController);
+  private readonly sheets = inject(ActionSheetController);
   private readonly modals = inject(ModalController);
   private readonly toasts = inject(ToastController);
 
@@ -37,7 +39,8 @@ export class Dialogs {
 
   /** Closes the dialog on top, as Cancel would, and says whether there was one. */
   async closeTop(): Promise<boolean> {
-    const top = (await this.alerts.getTop()) ?? (await this.modals.getTop());
+    const top =
+      (await this.alerts.getTop()) ?? (await this.sheets.getTop()) ?? (await this.modals.getTop());
     void top?.dismiss(undefined, 'cancel');
     return !!top;
   }

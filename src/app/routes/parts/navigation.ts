@@ -31,6 +31,13 @@ export class Navigation {
     void this.router.navigate(path, { replaceUrl: true });
   }
 
+  /** Goes to Home, and says whether this is another screen. */
+  leave(): boolean {
+    const away = this.router.url !== '/';
+    if (away) this.home();
+    return away;
+  }
+
   home(): void {
     if (this.homeIsBehind) this.location.back();
     else this.replace('/');

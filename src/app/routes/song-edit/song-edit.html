@@ -30,7 +30,7 @@
       <div class="button-row">
         <app-import-progress />
         @if (!importing()) {
-          <button class="button" (click)="addPages(sources.camera())">
+          <button class="button" (click)="scan()">
             <ion-icon name="camera" aria-hidden="true" /> Scan next page
           </button>
           <button class="button" (click)="addPages(sources.photos())">

@@ -12,6 +12,7 @@ import { newSong, type Song, songForm, SongFormSchema } from '../../models/song'
 import { type ChosenFile, FileSources } from '../../services/import/file-sources';
 import { Importer } from '../../services/import/importer';
 import { OpenDraft } from '../../services/import/open-draft';
+import { ParkedScan } from '../../services/import/parked-scan';
 import { LibraryStore } from '../../services/storage/library-store';
 import { chartFile } from '../../services/storage/song-files';
 import { EditSession } from '../parts/edit-session';
@@ -32,6 +33,7 @@ import { PageGrid } from './page-grid';
 export class SongEdit {
   private readonly store = inject(LibraryStore);
   private readonly openDraft = inject(OpenDraft);
+  private readonly parkedScan = inject(ParkedScan);
   private readonly flow = inject(ImportFlow);
   private readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id') ?? '';
 
@@ -40,12 +42,13 @@ export class SongEdit {
   protected readonly importing = inject(Importer).progress;
   /** The stored song, or null for one that has just been imported. */
   protected readonly base = this.store.songsById().get(this.id) ?? null;
-  private readonly found = this.base ?? this.openDraft.song(this.id);
+  private readonly draft = this.openDraft.song(this.id);
+  private readonly found = this.base ?? this.draft;
   protected readonly song: Song = this.found ?? newSong('', 0, { kind: 'pdf' });
-  protected readonly pages = signal(this.song.pages);
+  protected readonly pages = signal((this.draft ?? this.song).pages);
   /** Null while the chart's text is as it was. */
   protected readonly editedText = signal<string | null>(null);
-  protected readonly fields = signal(songForm(this.song));
+  protected readonly fields = signal(songForm(this.draft ?? this.song));
   protected readonly form = form(this.fields, (path) =>
     validateStandardSchema(path, () => SongFormSchema),
   );
@@ -60,7 +63,19 @@ export class SongEdit {
 
   constructor() {
     if (!this.found) this.session.finish('/');
-    inject(DestroyRef).onDestroy(() => this.openDraft.close());
+    inject(DestroyRef).onDestroy(() => {
+      this.openDraft.close();
+      void this.parkedScan.clear();
+    });
+  }
+
+  protected async scan(): Promise<void> {
+    if (this.parkedScan.needed) {
+      const { title, key, remarks } = this.fields();
+      const song = { ...this.song, title, key, remarks, pages: this.pages() };
+      await this.parkedScan.park({ song, files: this.openDraft.attachmentsOf(song) });
+    }
+    await this.addPages(this.sources.camera());
   }
 
   protected async addPages(picking: Promise<ChosenFile[]>): Promise<void> {
