@@ -162,7 +162,7 @@ test('a mixed gig plays through in both directions', async ({ app }) => {
 });
 
 test.describe('auto-scroll, on a clock that the test moves', () => {
-  test.use({ prepare: { page: (page) => page.clock.install() } });
+  test.use({ ownClock: true });
 
   async function open(app, text) {
     await app.importSong('ChordPro file', chart('Song', text));

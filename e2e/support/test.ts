@@ -1,15 +1,24 @@
 import { test as base, expect } from '@playwright/test';
 import { App } from './app.ts';
+import { Phone } from './phone.ts';
 
-/** Opens the app, and fails any test during which it logs an error. */
 export const test = base.extend({
-  /** Runs on the page before the app is opened. */
-  prepare: [{ page: async () => {} }, { option: true }],
-  app: async ({ page, prepare }, use) => {
+  /** "ios" or "android" puts a stand-in for that phone behind the plugins. */
+  platform: ['web', { option: true }],
+  /** Whether the test moves the page's clock. */
+  ownClock: [false, { option: true }],
+  phone: async ({ page, platform }, use) => {
+    const phone = new Phone(platform);
+    if (platform !== 'web') await phone.attach(page);
+    await use(phone);
+  },
+  /** Opens the app, and fails any test during which it logs an error. */
+  app: async ({ page, phone, ownClock }, use) => {
+    void phone;
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-    await prepare.page(page);
+    if (ownClock) await page.clock.install();
     await page.goto('./');
     const app = new App(page);
     await app.atHome();
