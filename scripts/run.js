@@ -10,6 +10,7 @@ const tasks = {
   build,
   start: [...build, ['node', 'scripts/serve.js']],
   test: [['vitest', 'run'], ...build, ['playwright', 'test', ...extra]],
+  sync: [...build, ['cap', 'sync']],
   bench: [...build, ['node', 'bench/main.ts', ...extra]],
   check: [
     ['eslint', '.'],
