@@ -52,6 +52,7 @@ test.each([
   ['nothing changed', 'la la\nverse\n[G]la la', { row: 2, word: 1 }],
   ['lines were added above', 'new\nnew\nla la\nverse\n[G]la la', { row: 4, word: 1 }],
   ['its chord was corrected', 'new\nla la\nverse\n[C]la la', { row: 3, word: 1 }],
+  ['it was touched up and moved', 'a\nb\nother\nverse\nLa, la!', { row: 4, word: 1 }],
   ['its words were rewritten', 'one\nverse\nother', { row: 2, word: 0 }],
   ['the song is empty', '', null],
 ])('ink on the second "la la" after %s', (_, text, place) => {

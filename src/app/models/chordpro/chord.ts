@@ -4,31 +4,41 @@ import { stepsLabel, type Transposition, transposeNote } from './note';
 export type ChordParts = readonly string[];
 
 // No text matches two of these, and their number is bounded, so matching cannot blow up.
-const QUALITY = String.raw`[Mm]aj|MAJ|[Mm]in|mi(?!n)|[Mm]a(?=\d)|MA(?=\d)|[Mm](?![ai])|m(?=a[dlu])|[Dd]im|[Aa]ug|[Ss]us|[Aa]dd|alt|dom|no|omit|j(?=\d)|(?<![DG])o|o(?=7)|[°ºøØΔ∆△^+]`;
-const DEGREE = String.raw`1[13]|[245679]|(?<=no|omit|add)3|[-/#b♯♭](?=\d)|/(?=[#b♯♭]\d|add|sus|maj)`;
+const QUALITY = String.raw`[Mm]aj(?:or)?|MAJ|[Mm]in(?:or)?|mi(?!n)|[Mm]a(?=\d)|MA(?=\d)|[Mm](?![ai])|m(?=a[dlu])|[Dd]im|[Aa]ug|[Ss]us|[Aa]dd|alt|dom|(?:no|omit)(?= ?\d)|j(?=\d)|(?<![DG])o|o(?=7)|[°ºøØΔ∆△^+]`;
+const DEGREE = String.raw`1[13]|[245679]|(?<=no|omit|add)3(?:rd)?|[-/#b♯♭](?=\d)|/(?=[#b♯♭]\d|add|sus|maj)`;
 const SUFFIX = String.raw`(?:${QUALITY}|${DEGREE}|\((?:${QUALITY}|${DEGREE}|[, ]){1,8}\)){0,8}`;
 const SIGNS = String.raw`##|bb(?!\d)|[#b♯♭]`;
 const WORD_END = String.raw`(?![\p{L}\p{N}#♯♭])`;
 
-function chordPattern(spelledOut: string): RegExp {
-  const root = `${spelledOut}[A-H](?:${SIGNS})?`;
-  return new RegExp(`(${root})(${SUFFIX})(?:/([a-h][#b♯♭]?))?${WORD_END}`, 'uy');
+function chordPattern(otherRoots: string): RegExp {
+  // A small letter is a root only where the chord says that it is minor.
+  const root = `${otherRoots}|[A-H](?:${SIGNS})?|[a-g][#b]?(?=m)`;
+  const end = String.raw`(?:${WORD_END}|(?=x\d|x\b))`;
+  return new RegExp(`(${root})(${SUFFIX})(?:/([a-h][#b♯♭]?))?${end}`, 'uy');
 }
-const CHORD = chordPattern('[ACDFG]is|[DG]es|');
-// Elsewhere "As" and "Es" could as well be short for Asus and Esus.
-const GERMAN_CHORD = chordPattern('[ACDFG]is|[DG]es|[AE]s(?!us)|');
+const CHORD = chordPattern('[ACDFG]is|[DG]es');
+// In German a small letter is a minor chord. Elsewhere "As" and "Es" could be Asus and Esus.
+const GERMAN_CHORD = chordPattern('[ACDFGacdfg]is|[DGdg]es|[AEae]s(?!us)|[a-h][#b]?');
 
 /** What may stand anywhere among chords: no chord, and counts. */
-const ANYWHERE = new RegExp(String.raw`(?:N\.?C\.?|[x×] ?\d+|\d+ ?[x×]?)${WORD_END}`, 'iuy');
-/** Cues that need no mark to set them off. They follow their chord: "Riff A" is a name. */
-const PLAIN_CUE = new RegExp(
-  String.raw`(?:hold|stop|riff|mute|muted|tacet|barre|bar|bars|let ring|ring|strum|once|single strum|or|to|then)${WORD_END}`,
+const ANYWHERE = new RegExp(
+  String.raw`(?:N\.?C\.?|[x×] ?\d*|\d+ ?(?:[x×]|st|nd|rd|th)?)${WORD_END}`,
   'iuy',
 );
+const CUE_WORDS =
+  'hold|stop|pause|fermata|break|tacet|fade|out|mute|muted|let|ring|single|strum|once|stab|hit|push|' +
+  'riff|lick|fill|run|slide|walk|up|down|barre|open|fret|bars?|beats?|or|to|then';
+/** Cues that need no mark to set them off. They follow their chord: "Riff A" is a name. */
+const PLAIN_CUE = new RegExp(String.raw`(?:${CUE_WORDS})${WORD_END}`, 'iuy');
+/** A suffix that was typed after a space: "D sus4". */
+const LOOSE_SUFFIX = new RegExp(String.raw`(?=\p{L})${SUFFIX}(?<=\S)${WORD_END}`, 'uy');
 /** A cue that is joined to its chord: G-Hold, C_0003. A lettered section, B-Part, is no chord. */
 const JOINED_CUE = /[-_](?!section|part|teil|cap+el+a|side|bow|string|tuning)[\p{L}\p{N}]+/iuy;
 const PUNCTUATION = /[^\p{L}\p{N}]/uy;
-const DIRECTION = /\bD\. ?[CS]\b/;
+/** Letters that only look like chords. */
+const NO_CHORDS = /^\*|\bD\. ?[CS]\b|^(?:[Tt]uning|[Ss]inger|[Nn]ote|[Pp]art|[Ss]ection) ?:/;
+/** What may come before the chords: any words and a colon, or a cue that plainly announces them. */
+const LEAD_IN = /^(?:[^:]*:|end on |hold |(?:intro|outro|solo|vamp|turnaround) (?=\S+ \S))/i;
 
 function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
   pattern.lastIndex = index;
@@ -64,7 +74,9 @@ function scan(text: string, pattern: RegExp): string[] | null {
       const joined = parts.length > 0 && !matchAt(pattern, text, at + 1);
       const other =
         (joined ? matchAt(JOINED_CUE, text, at) : null) ??
-        (parts.length > 0 ? matchAt(PLAIN_CUE, text, at) : null) ??
+        (parts.length > 0
+          ? (matchAt(PLAIN_CUE, text, at) ?? matchAt(LOOSE_SUFFIX, text, at))
+          : null) ??
         matchAt(ANYWHERE, text, at) ??
         matchAt(PUNCTUATION, text, at);
       if (!other) return null;
@@ -77,12 +89,11 @@ function scan(text: string, pattern: RegExp): string[] | null {
 
 /** Finds the notes in a bracket that holds whole chords, with or without a cue. Otherwise null. */
 export function readChords(text: string, german: boolean): ChordParts | null {
-  if (text.startsWith('*') || DIRECTION.test(text)) return null;
+  if (NO_CHORDS.test(text)) return null;
   const pattern = german ? GERMAN_CHORD : CHORD;
   let parts = scan(text, pattern);
   if (!parts) {
-    // Any words may come before a colon: "stop: G".
-    const start = text.indexOf(':') + 1;
+    const start = LEAD_IN.exec(text)?.[0].length ?? 0;
     const rest = start > 0 ? scan(text.slice(start), pattern) : null;
     parts = rest && rest.with(0, text.slice(0, start) + (rest[0] ?? ''));
   }
@@ -107,6 +118,8 @@ export function transposeKey(key: string, transposition: Transposition): string 
   if (chords) return transposeChords(chords, transposition);
   const [, written, mode = ''] = KEY.exec(key) ?? [];
   if (!written) return `${key} ${stepsLabel(transposition.steps)}`.trim();
-  const note = written.replace(/[ -]flat/i, 'b').replace(/[ -]sharp/i, '#');
+  const note = (written.charAt(0).toUpperCase() + written.slice(1))
+    .replace(/[ -]flat/i, 'b')
+    .replace(/[ -]sharp/i, '#');
   return transposeNote(note, transposition) + mode;
 }

@@ -35,7 +35,10 @@ export function pitchOf(note: string, german: boolean): number {
 export function transposeNote(note: string, { steps, accidental, german }: Transposition): string {
   if (steps === 0) return note;
   const name = NAMES[accidental][(pitchOf(note, german) + steps + 12) % 12] ?? note;
-  return (german ? GERMAN_NAMES[name] : undefined) ?? name;
+  if (!german) return name;
+  const spelled = GERMAN_NAMES[name] ?? name;
+  // A small letter says that the chord is minor.
+  return /^[a-h]/.test(note) ? spelled.toLowerCase() : spelled;
 }
 
 /** Twelve steps either way is where the song started. */

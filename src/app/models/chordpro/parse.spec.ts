@@ -22,6 +22,7 @@ function sheet(text) {
 test.each([
   ['chords over words', 'Ri[C]ver [*soft]runs [Tag]', ['lyrics Ri[D]ver <soft>runs <Tag>']],
   ['chords alone', '[C] [ G ]', ['chords [D] [A]']],
+  ['a rhythm', '| [C] / / | [G] / / | x2', ['chords | [D] / / | [A] / / | x2']],
   ['empty and open brackets', 'a[]b [C d', ['lyrics ab [C d']],
   [
     'every line end',

@@ -10,6 +10,9 @@ const INVISIBLE = /[\ufeff\u200b]/g;
 /** A longer line goes on in another row, so that the sheet can lay it out piece by piece. */
 const MAX_WORDS = 100;
 
+/** Bar lines, slashes and "x2" between chords are not lyrics. */
+const SUNG = /[^\s\p{P}\p{S}\dx]/u;
+
 const DETAILS = new Set(['title', 'subtitle', 'artist', 'key', 'tempo', 'time']);
 const VERBATIM = new Set(['tab', 'abc', 'ly']);
 
@@ -64,7 +67,7 @@ class Parser {
     if (text === '') return this.gap();
     if (this.mode === 'tab') return this.verbatim(text);
     const words = (this.mode === 'grid' ? gridWords : lyricWords)(text, this.read);
-    const sung = words.some((word) => word.some((segment) => segment.text.trim() !== ''));
+    const sung = words.some((word) => word.some((segment) => SUNG.test(segment.text)));
     this.add(this.mode === 'grid' ? 'grid' : sung ? 'lyrics' : 'chords', words);
     if (sung || words.some((word) => word.some((s) => s.bracket?.chords))) this.linesOfMusic++;
   }
@@ -96,7 +99,7 @@ class Parser {
     } else if (name === 'comment') {
       show('comment', value);
     } else if (name === 'capo') {
-      if (value !== '' && value !== '0') show('label', `Capo ${value}`);
+      if (!/^(?:0|no|none)?$/i.test(value)) show('label', `Capo ${value}`);
     } else if (name === 'chorus') {
       const label = labelOf(value);
       show('label', /chorus/i.test(label) ? label : `Chorus ${label}`.trim());
