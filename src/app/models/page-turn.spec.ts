@@ -72,8 +72,8 @@ const courses = fc
   )
   .map(([songs, landscape, overflow]) => ({ songs, landscape, overflow }));
 
-test('back retraces every view that next showed, and each press changes the view', () => {
-  fc.assert(
+test('back retraces every view that next showed, and each press changes the view', async () => {
+  await fc.assert(
     fc.property(courses, ({ songs, ...screen }) => {
       const course = courseOf(songs, screen);
       const forward = walk(START, 'next', course);
@@ -85,8 +85,8 @@ test('back retraces every view that next showed, and each press changes the view
   );
 });
 
-test('after a rotation the page being read is still shown, and play reaches the end', () => {
-  fc.assert(
+test('after a rotation the page being read is still shown, and play reaches the end', async () => {
+  await fc.assert(
     fc.property(courses, fc.nat(), ({ songs, landscape, overflow }, seed) => {
       const stops = walk(START, 'next', courseOf(songs, { landscape, overflow }));
       const at = stops[seed % stops.length];

@@ -30,12 +30,12 @@ test.each([
   ['PageDown', 'PageDown', 'PageDown'],
 ])('the key %j is named', (key, code, name) => expect(keyName({ key, code })).toBe(name));
 
-test('a key does what it was last given, and never both', () => {
+test('a key does what it was last given, and never both', async () => {
   const step = fc.tuple(
     fc.constantFrom('next', 'back'),
     fc.constantFrom('Space', '1', 'PageUp', 'PageDown'),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(step, { minLength: 1 }), (steps) => {
       const keys = steps.reduce(
         (all, [direction, key]) => withKey(all, direction, key),

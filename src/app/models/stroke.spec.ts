@@ -8,9 +8,9 @@ const at = (x, y) => ({ x, y });
 const page = { x: 100, y: 50, width: 800, height: 1000 };
 const stroke = (...points) => ({ id: 's', color: 'red', ...strokeIn(page, points) });
 
-test('a stroke stays on its notes at any size', () => {
+test('a stroke stays on its notes at any size', async () => {
   const point = fc.tuple(fc.integer({ min: 100, max: 900 }), fc.integer({ min: 50, max: 1050 }));
-  fc.assert(
+  await fc.assert(
     fc.property(point, fc.integer({ min: 1, max: 4 }), ([x, y], zoom) => {
       const [drawn] = pointsOf(stroke(at(x, y)), { width: 800 * zoom, height: 1000 * zoom });
       expect(Math.hypot(drawn.x - (x - 100) * zoom, drawn.y - (y - 50) * zoom)).toBeLessThan(0.3);

@@ -25,9 +25,9 @@ test.each([
   expect(beatsPerBar(time)).toBe(beats);
 });
 
-test('a change of tempo neither skips nor repeats a beat', () => {
+test('a change of tempo neither skips nor repeats a beat', async () => {
   const bpm = fc.integer({ min: 30, max: 300 });
-  fc.assert(
+  await fc.assert(
     fc.property(bpm, bpm, fc.nat(600_000), (from, to, ms) => {
       const [before, time] = [{ origin: 1, bpm: from, beatsPerBar: 4 }, (ms + 0.4321) / 1000];
       const after = atTempo(before, to, time);

@@ -1,15 +1,15 @@
 import { unreadable } from '../import-rules';
 
+const ADVICE = 'If it is a chart, save it again as UTF-8 in a text editor.';
+
 export function decodeChart(bytes: ArrayBuffer | Uint8Array): string {
-  const refusal =
-    'It is not UTF-8 text. If it is a chart, save it again as UTF-8 in a text editor.';
   let text: string;
   try {
     text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw unreadable(refusal);
+    throw unreadable(`It is not UTF-8 text. ${ADVICE}`);
   }
-  // Zero bytes are valid UTF-8, but only binary files and UTF-16 have them.
-  if (text.includes('\0')) throw unreadable(refusal);
+  if (text.includes('\0'))
+    throw unreadable(`It holds zero bytes, as binary and UTF-16 files do. ${ADVICE}`);
   return text;
 }

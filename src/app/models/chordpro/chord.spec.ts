@@ -137,7 +137,7 @@ test.each([
   expect(stepped(from, by)).toBe(to);
 });
 
-test('up then down restores every pitch, and the suffix is kept to the letter', () => {
+test('up then down restores every pitch, and the suffix is kept to the letter', async () => {
   const note = fc
     .tuple(fc.constantFrom(...'ABCDEFG'), fc.constantFrom('', '#', 'b', '♯', '♭'))
     .map((n) => n.join(''));
@@ -157,7 +157,7 @@ test('up then down restores every pitch, and the suffix is kept to the letter', 
     '(Hold)',
   );
   const accidental = fc.constantFrom('sharp', 'flat');
-  fc.assert(
+  await fc.assert(
     fc.property(
       note,
       suffix,

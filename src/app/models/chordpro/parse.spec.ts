@@ -78,7 +78,7 @@ test('a field follows its directive until the user gives it a value of their own
   expect(followDetails(form, said, details).form).toEqual({ ...form, key: 'D', tempoBpm: '80' });
 });
 
-test('no lyric is lost', () => {
+test('no lyric is lost', async () => {
   const lyric = fc.oneof(fc.stringMatching(/^[a-zé語'!,<&]{1,12}$/), fc.constant('🎷'.repeat(300)));
   const between = fc.constantFrom(
     '',
@@ -95,7 +95,7 @@ test('no lyric is lost', () => {
     '{eoc}',
     '\n# x\n',
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fc.tuple(lyric, between), { maxLength: 300, size: 'max' }), (pieces) => {
       const { rows } = parseChart(pieces.flat().join(''));
       const shown = blocksOf(rows).flatMap((block) =>
@@ -113,12 +113,12 @@ test('no lyric is lost', () => {
   );
 });
 
-test('no text makes the parser throw', () => {
+test('no text makes the parser throw', async () => {
   const unit = fc.oneof(
     fc.constantFrom(...'[]{}():#/\n H', 'sot', 'sog', 'meta ', 'key', 'Am'),
     fc.string({ unit: 'binary', maxLength: 2 }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.string({ unit, size: 'large' }),
       (text) => void expect(() => sheet(text)).not.toThrow(),
