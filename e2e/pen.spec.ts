@@ -1,22 +1,8 @@
-import { PNG } from 'pngjs';
 import { PHONE, sideways, TABLET } from './support/browser.ts';
 import { listFiles, settled } from './support/disk.ts';
+import { inked } from './support/ink.ts';
 import { chart, pdf, verses } from './support/scores.ts';
 import { expect, test } from './support/test.ts';
-
-/** Whether there is red ink within a few pixels of each point. The test pages have no red. */
-async function inked(page, ...points) {
-  const { data, width } = PNG.sync.read(await page.screenshot());
-  return points.map(({ x, y }) => {
-    for (let i = 0; i < 49; i++) {
-      const at =
-        ((Math.round(y) - 3 + Math.floor(i / 7)) * width + Math.round(x) - 3 + (i % 7)) * 4;
-      if (data[at] > 140 && data[at + 1] < 125 && Math.abs(data[at + 1] - data[at + 2]) < 45)
-        return true;
-    }
-    return false;
-  });
-}
 
 /** A point on a page's paper, from fractions of its size. */
 async function on(page, number, x, y) {

@@ -3,6 +3,7 @@ import { App } from './support/app.ts';
 import {
   LIBRARY_COPIES,
   listFiles,
+  readDocument,
   readText,
   removeFile,
   settled,
@@ -84,7 +85,7 @@ test('a missing or damaged file affects its page alone', async ({ app, page }) =
   await app.importSong('PDF file', await pdf('Score', ['yellow']));
   await app.createGig({ Name: 'Gig' }, ['Photos', 'Score']);
   await expect.poll(() => listFiles(page, '/CACHE')).toHaveLength(1);
-  const [photos] = JSON.parse((await readText(page, LIBRARY_COPIES[0])).split('\n')[1]).songs;
+  const [photos] = (await readDocument(page, '/DATA/library')).songs;
   await removeFile(page, `/DATA/files/${photos.pages[0].file}`);
   await writeFile(page, `/DATA/files/${photos.pages[2].file}`, 'not a photo');
   await writeFile(page, (await listFiles(page, '/CACHE'))[0], 'not a prepared page');

@@ -51,6 +51,17 @@ export function writeFile(page, path, data) {
 
 export const LIBRARY_COPIES = ['/DATA/library.a.jsonl', '/DATA/library.b.jsonl'];
 
+/** The newest value of a document that is kept in two copies, such as "/DATA/library". */
+export async function readDocument(page, name) {
+  const paths = (await listFiles(page, '/DATA')).filter((path) => path.startsWith(`${name}.`));
+  const copies = await Promise.all(
+    paths.map(async (path) =>
+      (await readText(page, path)).split('\n').map((line) => JSON.parse(line)),
+    ),
+  );
+  return copies.sort(([a], [b]) => b.revision - a.revision)[0]?.[1];
+}
+
 /** Waits until the app has nothing left to write. */
 export async function settled(page) {
   await page.evaluate(async () => {

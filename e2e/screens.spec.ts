@@ -1,0 +1,100 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { PHONE, sideways, TABLET } from './support/browser.ts';
+import { chart, pdf, photo, verses } from './support/scores.ts';
+import { expect, test } from './support/test.ts';
+
+const LONG = 'A title that goes on for much longer than any phone has room for, and then some more';
+
+/** No serious axe finding, nothing wider than the screen, and no target under 44 px. */
+async function audit(page, screen) {
+  await page.evaluate(() => Promise.allSettled(document.getAnimations().map((a) => a.finished)));
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(
+    serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+    screen,
+  ).toEqual([]);
+
+  const awkward = await page
+    .locator('button, a, input:not([type=checkbox]), textarea')
+    .evaluateAll((all) =>
+      all
+        .filter((control) => {
+          const { width, height, left, right } = control.getBoundingClientRect();
+          return (
+            width > 0 && (Math.min(width, height) < 43.5 || left < 0 || right > innerWidth + 0.5)
+          );
+        })
+        .map((control) => control.ariaLabel ?? control.textContent),
+    );
+  expect(awkward, screen).toEqual([]);
+}
+
+for (const [name, viewport, colorScheme] of [
+  ['a phone, light', PHONE, 'light'],
+  ['a phone on its side, dark', sideways(PHONE), 'dark'],
+  ['a tablet, dark', TABLET, 'dark'],
+  ['a tablet on its side, light', sideways(TABLET), 'light'],
+]) {
+  test.describe(name, () => {
+    test.use({ viewport, colorScheme, platform: 'ios' });
+
+    test('every screen is accessible and fits', async ({ app, page, phone }) => {
+      test.slow();
+      const pick = async (source, ...files) => {
+        phone.chosen = files;
+        await app.button('Import').click();
+        await app.answer(source);
+        await expect(app.field('Title')).toBeVisible();
+      };
+      const visit = async (screen, ...buttons) => {
+        for (const button of buttons) await app.button(button).click();
+        await page.waitForTimeout(400);
+        await audit(page, screen);
+      };
+      await visit('empty Home');
+      await visit('Import sheet', 'Import');
+      await app.answer('Cancel');
+      await pick('PDF file', await pdf(LONG, ['red', 'green']));
+      await visit('Song edit');
+      await app.save();
+      await pick('Photo library', photo('blue'));
+      await visit('Song edit with an error', 'Save');
+      await app.fill({ Title: 'Photo' });
+      await app.save();
+      await pick(
+        'ChordPro file',
+        chart('Chart', `{key: G}\n{c: Softly}\n{soc}\n[*Hold]${verses(30)}`),
+      );
+      await visit('chart editor');
+      await app.save();
+      await visit('Songs');
+
+      await app.createGig(
+        { Name: LONG, Date: '2099-01-01', Venue: LONG },
+        [LONG],
+        ['Chart', 'Photo'],
+      );
+      await visit('Gigs');
+      await app.edit('Gigs', LONG);
+      await visit('Gig edit');
+      await visit('song picker', 'Add songs');
+      await visit('a question', 'Cancel', 'Delete gig');
+      await app.answer('Cancel');
+      await app.button('Back').click();
+      await visit('Settings', 'Settings');
+      await visit('Paywall', 'Get unlimited gigs');
+      await app.button('Close').click();
+      await expect(page.locator('ion-modal')).toHaveCount(0);
+      await app.button('Back').click();
+
+      await app.play('Gigs', LONG);
+      for (const panel of ['Colour', 'Metronome']) await visit(panel, panel);
+      await app.press('ArrowRight', viewport.width > viewport.height ? 1 : 3);
+      await expect(app.sheet).toContainText('Set break');
+      await visit('a break');
+      await app.press('ArrowRight');
+      for (const panel of ['Transpose', 'Scroll speed']) await visit(panel, panel);
+    });
+  });
+}
