@@ -8,7 +8,7 @@ const build = [
 ];
 const tasks = {
   build,
-  start: [...build, ['node', 'scripts/serve.js']],
+  start: build,
   test: [['vitest', 'run'], ...build, ['playwright', 'test', ...extra]],
   sync: [...build, ['cap', 'sync']],
   bench: [...build, ['node', 'bench/main.ts', ...extra]],
@@ -27,3 +27,5 @@ for (const command of tasks[name]) {
   const status = run(...command);
   if (status !== 0) process.exit(status);
 }
+// In this process, so that stopping `npm start` frees the port.
+if (name === 'start') await import('./serve.js');
