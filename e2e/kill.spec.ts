@@ -68,7 +68,7 @@ const ACTIONS = {
     await app.shows('blue');
     await app.button('Pen').click();
     for (const y of [0.1, 0.2, 0.3]) {
-      await sleep(150);
+      await settled(app.page);
       await app.draw(await app.at(0.2, y), await app.at(0.4, y));
     }
     return {

@@ -81,7 +81,7 @@ export class AppStore {
       await this.phone.emit('App', 'resume');
       await new Promise((resolve) => setTimeout(resolve, 300));
       if (connection !== this.connection) await new Promise(() => {});
-      if (this.getPurchases({ productType: 'subs' }).purchases.length > 0)
+      if (this.getPurchases({}).purchases.some((p) => p.productIdentifier === product))
         throw rejection('Purchase is not purchased', 'ITEM_ALREADY_OWNED');
     }
     if (this.next === 'paid') return this.transaction(this.own({ product, plan: planIdentifier }));

@@ -133,6 +133,14 @@ export class Phone {
     return this.page.evaluate((event) => window.emitNative(...event), [plugin, event]);
   }
 
+  /** A phone app's own files load without a network, so only the report of it changes. */
+  setOnline(value) {
+    return this.page.evaluate((value) => {
+      Object.defineProperty(navigator, 'onLine', { value, configurable: true });
+      dispatchEvent(new Event(value ? 'online' : 'offline'));
+    }, value);
+  }
+
   called(name) {
     return this.calls.filter((call) => call.name === name).map(({ options }) => options);
   }

@@ -197,6 +197,10 @@ button:disabled {
   }
 }
 
+app-screen-frame > .notice {
+  padding-inline: calc(var(--gutter) - 6px) var(--gutter);
+}
+
 .empty {
   display: grid;
   gap: 12px;

@@ -67,7 +67,9 @@ html.md {
 @media (min-width: 768px) and (min-height: 600px) {
   :root ion-modal {
     --height: min(48rem, 90vh);
-    --gutter: 16px;
+    --gutter: 24px;
+    --backdrop-opacity: 0.6;
+    --box-shadow: 0 0 0 2px var(--rule);
   }
 }
 

@@ -3,6 +3,10 @@ import { PRODUCTS } from './store-listing';
 
 export const FREE_GIGS = 5;
 
+export function hasRoomForGig(gigs: number, unlimited: boolean): boolean {
+  return unlimited || gigs < FREE_GIGS;
+}
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 /** Google Play tells an app no expiry date, so its word is good for this long. */
 const UNDATED_MS = 14 * DAY_MS;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { type Edit, mergeEdit } from './edit';
-import { FREE_GIGS } from './entitlement';
+import { FREE_GIGS, hasRoomForGig } from './entitlement';
 import { type Gig, GigSchema } from './gig';
 import { Problem } from './problem';
 import { pageId, type Song, SongSchema, type SongView } from './song';
@@ -63,7 +63,7 @@ export function deleteSong(library: Library, id: string): Library {
 /** The cap stops only new gigs. One that another tab deleted meanwhile is new again. */
 export function saveGig(library: Library, edit: Edit<Gig>, unlimited: boolean): Library {
   const current = library.gigs.find(({ id }) => id === edit.edited.id);
-  if (!current && !unlimited && library.gigs.length >= FREE_GIGS) {
+  if (!current && !hasRoomForGig(library.gigs.length, unlimited)) {
     throw new Problem('cap', `The free app holds ${FREE_GIGS} gigs.`);
   }
   const songs = new Set(library.songs.map(({ id }) => id));

@@ -5,6 +5,13 @@
 >
   <button action class="button main" [disabled]="session.busy()" (click)="save()">Save</button>
 
+  @if (!base && atCap()) {
+    <p class="notice" role="status">
+      Your {{ freeGigs }} free gigs are in use. Saving this one needs a subscription, or a gig
+      deleted first.
+    </p>
+  }
+
   <main class="content stack" cdkScrollable>
     <app-text-field label="Name" [field]="form.name" />
     <div class="choice" role="radiogroup" aria-label="Type">

@@ -1,12 +1,14 @@
 import { CdkScrollable } from '@angular/cdk/scrolling';
-import { Component, inject, signal } from '@angular/core';
+import { Component, computed, inject, signal } from '@angular/core';
 import { form, FormField, validateStandardSchema } from '@angular/forms/signals';
 import { ActivatedRoute } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { ModalController } from '@ionic/angular/modal-controller';
 import * as v from 'valibot';
+import { FREE_GIGS, hasRoomForGig } from '../../models/entitlement';
 import { sameValue } from '../../models/fields';
 import { duplicateGig, type Gig, gigForm, GigFormSchema, newGig } from '../../models/gig';
+import { EntitlementStore } from '../../services/billing/entitlement-store';
 import { LibraryStore } from '../../services/storage/library-store';
 import { Dialogs } from '../parts/dialogs';
 import { EditSession } from '../parts/edit-session';
@@ -25,6 +27,7 @@ import { SetlistEditor } from './setlist-editor';
 export class GigEdit {
   private readonly store = inject(LibraryStore);
   private readonly dialogs = inject(Dialogs);
+  private readonly entitlements = inject(EntitlementStore);
   private readonly modals = inject(ModalController);
   private readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id');
 
@@ -35,6 +38,11 @@ export class GigEdit {
   protected readonly setlist = signal(this.gig.setlist);
   protected readonly form = form(signal(gigForm(this.gig)), (path) =>
     validateStandardSchema(path, GigFormSchema),
+  );
+
+  protected readonly freeGigs = FREE_GIGS;
+  protected readonly atCap = computed(
+    () => !hasRoomForGig(this.store.gigs().length, this.entitlements.unlimited()),
   );
 
   readonly session = new EditSession(() => this.changed());
@@ -86,6 +94,9 @@ export class GigEdit {
     const attempt = () =>
       this.session.attempt((overwrite) => this.store.saveGig({ base, edited, overwrite }));
     if (await attempt()) return true;
-    return this.session.problem()?.kind === 'cap' && (await showPaywall(this.modals)) && attempt();
+    if (this.session.problem()?.kind !== 'cap') return false;
+    this.session.problem.set(null);
+    await showPaywall(this.modals);
+    return this.entitlements.unlimited() && attempt();
   }
 }

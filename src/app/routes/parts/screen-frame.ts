@@ -44,9 +44,6 @@ import type { Problem } from '../../models/problem';
       font-weight: 800;
       letter-spacing: -0.02em;
     }
-    .notice {
-      padding-inline: calc(var(--gutter) - 6px) var(--gutter);
-    }
   `,
 })
 export class ScreenFrame {

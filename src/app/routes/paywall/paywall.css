@@ -21,3 +21,7 @@ a {
   font-weight: 600;
   line-height: 44px;
 }
+
+.lead {
+  font-weight: 600;
+}

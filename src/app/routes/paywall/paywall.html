@@ -14,7 +14,7 @@
         </button>
       }
     } @else {
-      <p class="notice">
+      <p class="notice lead">
         Subscriptions are sold in the phone apps, for iPhone, iPad and Android. In a browser,
         deleting a gig makes room for a new one.
       </p>
@@ -40,8 +40,7 @@
         {{ store === 'ios' ? 'Apple Account' : 'Google Play account' }} and renews automatically
         until you cancel it there{{
           store === 'ios' ? ', at least 24 hours before the period ends' : ''
-        }}. If it ends, all your gigs stay playable and editable. Deleting gigs until fewer than
-        {{ free }} are left also makes room.
+        }}. If it ends, all your gigs stay playable and editable.
       </p>
       <p class="button-row">
         <a target="_blank" rel="noopener" [href]="links.terms">Terms of use</a>

@@ -17,15 +17,15 @@ const MESSAGES: Readonly<Record<BillingOutcome, string>> = {
   'no-store': 'A browser has no store, so there is nothing to restore here.',
 };
 
-/** Shows the Paywall over the current screen, and says whether it ended in a subscription. */
-export async function showPaywall(modals: ModalController): Promise<boolean> {
+/** Shows the Paywall over the current screen, until it is closed or a subscription begins. */
+export async function showPaywall(modals: ModalController): Promise<void> {
   const modal = await modals.create({
     component: Paywall,
     htmlAttributes: { 'aria-label': 'Unlimited gigs' },
   });
   const closing = modal.onDidDismiss();
   await modal.present();
-  return (await closing).role === 'subscribed';
+  await closing;
 }
 
 @Component({
@@ -33,10 +33,12 @@ export async function showPaywall(modals: ModalController): Promise<boolean> {
   imports: [ScreenFrame],
   templateUrl: './paywall.html',
   styleUrl: './paywall.css',
+  host: { '(window:online)': 'store && loadOffers()' },
 })
 export class Paywall {
   private readonly billing = inject(Billing);
   private readonly entitlements = inject(EntitlementStore);
+  private readonly presented = signal(false);
   private readonly outcome = signal<BillingOutcome | null>(null);
 
   protected readonly modals = inject(ModalController);
@@ -53,8 +55,12 @@ export class Paywall {
     if (this.store) void this.loadOffers();
     // A pending purchase can also complete by itself while this is open.
     effect(() => {
-      if (this.entitlements.unlimited()) void this.modals.dismiss(null, 'subscribed');
+      if (this.presented() && this.entitlements.unlimited()) void this.modals.dismiss();
     });
+  }
+
+  ionViewDidEnter(): void {
+    this.presented.set(true);
   }
 
   protected loadOffers(): Promise<void> {
@@ -75,6 +81,7 @@ export class Paywall {
   }
 
   private async ask(request: () => Promise<BillingOutcome | null>): Promise<void> {
+    if (this.busy()) return;
     this.busy.set(true);
     this.outcome.set(null);
     this.outcome.set(await request());

@@ -34,11 +34,18 @@ function answered<T>(call: Promise<T>): Promise<T> {
   });
 }
 
+async function currentPurchases(): Promise<Transaction[]> {
+  const current = { ...SUBSCRIPTIONS, onlyCurrentEntitlements: true };
+  return (await answered(NativePurchases.getPurchases(current))).purchases;
+}
+
 /** The only contact with the stores. It shows nothing: the Paywall words its outcomes. */
 @Injectable({ providedIn: 'root' })
 export class Billing {
   private readonly entitlements = inject(EntitlementStore);
   private queue: Promise<unknown> = Promise.resolve();
+
+  private onResume?: () => void;
 
   /** A purchase is waiting for a payment or a parent's approval. */
   readonly pending = signal(false);
@@ -47,10 +54,17 @@ export class Billing {
   watch(): void {
     const { store } = this.entitlements;
     if (!store) return;
-    const check = () => void this.withStore((at) => this.check(at));
+    const check = () => {
+      // Offline, iOS still knows what was paid for, but its silence proves nothing.
+      if (store === 'ios' && !navigator.onLine) void this.checkOffline().catch(() => null);
+      else void this.withStore((at) => this.check(at));
+    };
     check();
     addEventListener('online', check);
-    void App.addListener('resume', check);
+    void App.addListener('resume', () => {
+      this.onResume?.();
+      check();
+    });
     if (store === 'ios') void NativePurchases.addListener('transactionUpdated', check);
   }
 
@@ -76,18 +90,23 @@ export class Billing {
 
   buy({ id, plan }: Offer): Promise<BillingOutcome> {
     return this.withStore(async (store) => {
-      let purchase: Transaction;
+      // Google Play would bill the monthly and the yearly product side by side.
+      const owned = store === 'android' ? await this.check(store) : 'none';
+      if (owned !== 'none') return owned;
+
+      let purchase: Transaction | null;
       try {
-        purchase = await NativePurchases.purchaseProduct({
-          ...SUBSCRIPTIONS,
-          productIdentifier: id,
-          planIdentifier: plan,
-        });
+        const product = { ...SUBSCRIPTIONS, productIdentifier: id, planIdentifier: plan };
+        purchase = await Promise.race([
+          NativePurchases.purchaseProduct(product),
+          this.abandoned(store),
+        ]);
       } catch (error) {
         const why = whyNotBought(error as Error);
         if (why === 'pending') this.pending.set(true);
         return why === 'owned' ? this.check(store) : why;
       }
+      if (!purchase) return this.check(store);
       // iOS can hand back an old, expired transaction in place of a new one.
       if (!entitlementFrom([purchase], store, Date.now()).active) return 'failed';
       return this.record([purchase], store);
@@ -117,15 +136,28 @@ export class Billing {
     return result;
   }
 
+  /** Settles when the user has been back from Google Play's sheet for a while. */
+  private abandoned(store: Store): Promise<null> {
+    return new Promise((resolve) => {
+      if (store === 'android') this.onResume = () => setTimeout(resolve, PATIENCE_MS, null);
+    });
+  }
+
   private async check(store: Store): Promise<BillingOutcome> {
-    const current = { ...SUBSCRIPTIONS, onlyCurrentEntitlements: true };
-    return this.record((await answered(NativePurchases.getPurchases(current))).purchases, store);
+    return this.record(await currentPurchases(), store);
+  }
+
+  private async checkOffline(): Promise<void> {
+    const entitlement = entitlementFrom(await currentPurchases(), 'ios', Date.now());
+    if (entitlement.active) await this.entitlements.record(entitlement);
   }
 
   private async record(purchases: readonly Transaction[], store: Store): Promise<BillingOutcome> {
     const entitlement = entitlementFrom(purchases, store, Date.now());
     await this.entitlements.record(entitlement);
-    this.pending.set(!entitlement.active && purchases.some(isPending));
+    // iOS does not list a pending purchase.
+    const pending = store === 'ios' ? this.pending() : purchases.some(isPending);
+    this.pending.set(pending && !entitlement.active);
     // Google refunds a purchase that is not acknowledged. One that fails is found by the next check.
     for (const { isAcknowledged, purchaseToken } of purchases.filter(isOurs).filter(isPaid)) {
       if (isAcknowledged || !purchaseToken) continue;
