@@ -1,4 +1,12 @@
-import { Component, computed, effect, ElementRef, inject, input } from '@angular/core';
+import {
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  linkedSignal,
+} from '@angular/core';
 import {
   type Block,
   type Bracket,
@@ -10,6 +18,12 @@ import type { Transposition } from '../../models/chordpro/note';
 import { NearScreen } from './near-screen';
 
 type BracketNodes = [Bracket, Text][];
+
+interface BuiltRow {
+  readonly row: Row;
+  readonly element: HTMLElement;
+  readonly nodes: BracketNodes;
+}
 
 function element(tag: 'div' | 'span', className: string, ...children: (Node | string)[]) {
   const node = document.createElement(tag);
@@ -30,9 +44,29 @@ function wordElement(word: Word, nodes: BracketNodes): HTMLElement {
   return element('span', word.length > 1 ? 'word joined' : 'word', ...segments);
 }
 
-function rowElement({ kind, chorus, words }: Row, nodes: BracketNodes): HTMLElement {
-  const className = `row ${kind}${chorus ? ' chorus' : ''}`;
-  return element('div', className, ...words.map((word) => wordElement(word, nodes)));
+function buildRow(row: Row): BuiltRow {
+  const nodes: BracketNodes = [];
+  const className = `row ${row.kind}${row.chorus ? ' chorus' : ''}`;
+  const words = row.words.map((word) => wordElement(word, nodes));
+  return { row, nodes, element: element('div', className, ...words) };
+}
+
+/** An edit leaves most rows as they were, and those keep their elements. */
+function buildRows(rows: readonly Row[], before: readonly BuiltRow[]): BuiltRow[] {
+  if (before.length === 0) return rows.map(buildRow);
+  const unused = Map.groupBy(before, ({ row }) => JSON.stringify(row));
+  return rows.map((row) => unused.get(JSON.stringify(row))?.shift() ?? buildRow(row));
+}
+
+/** Like `replaceChildren`, but a child that stays is not laid out again. */
+function updateChildren(parent: Element, children: readonly Element[]): void {
+  const staying = new Set(children);
+  for (const child of [...parent.children]) if (!staying.has(child)) child.remove();
+  let next = parent.firstElementChild;
+  for (const child of children) {
+    if (child === next) next = child.nextElementSibling;
+    else parent.insertBefore(child, next);
+  }
 }
 
 /**
@@ -54,27 +88,26 @@ export class ChartBlock {
   readonly eager = input.required<boolean>();
 
   private readonly wanted = computed(() => this.eager() || this.near());
-  private readonly content = computed(() => {
-    const nodes: BracketNodes = [];
-    return this.wanted()
-      ? { rows: this.block().rows.map((r) => rowElement(r, nodes)), nodes }
-      : null;
+  private readonly built = linkedSignal<readonly Row[], BuiltRow[]>({
+    source: () => (this.wanted() ? this.block().rows : []),
+    computation: (rows, before) => buildRows(rows, before?.value ?? []),
   });
 
   /** The elements of its rows, or none while it is far from the screen. */
-  readonly rows = computed(() => this.content()?.rows ?? []);
+  readonly rows = computed(() => this.built().map(({ element }) => element));
 
   constructor() {
     effect(() => {
       const transposition = this.transposition();
-      for (const [bracket, node] of this.content()?.nodes ?? []) {
-        node.data = bracketText(bracket, transposition);
+      for (const [bracket, node] of this.built().flatMap(({ nodes }) => nodes)) {
+        const text = bracketText(bracket, transposition);
+        if (node.data !== text) node.data = text;
       }
     });
     effect(() => {
       const rows = this.rows();
       this.host.style.height = rows.length > 0 ? '' : this.heightWhileEmpty();
-      this.host.replaceChildren(...rows);
+      updateChildren(this.host, rows);
     });
   }
 
