@@ -8,6 +8,12 @@ app-chart-sheet {
     display: block;
   }
 
+  /* A scroller may ask for about one screen of rows, for its first frame. */
+  [data-only='top'] & :only-of-type > .row:nth-child(n + 21),
+  [data-only='end'] & :only-of-type > .row:nth-last-child(n + 21) {
+    display: none;
+  }
+
   .row {
     padding-block: 0.15em;
     overflow-wrap: anywhere;

@@ -87,6 +87,9 @@ export class ChartView {
   });
 
   constructor() {
+    // Laying out a whole song takes two frames, so the end that the player arrives at goes first.
+    const { scroll } = this.playhead.position();
+    if (scroll === 0 || scroll === 1) this.host.dataset['only'] = scroll === 0 ? 'top' : 'end';
     this.playhead.chartOverflow = () => this.range() / (this.host.clientHeight || 1);
     afterRenderEffect(() => {
       // Each of these changes the chart's height, and so where the same place now is.
@@ -97,6 +100,9 @@ export class ChartView {
         this.playhead.viewport(),
       ];
       this.show(this.playhead.position().scroll);
+      if (this.charts.chart() && this.host.dataset['only']) {
+        requestAnimationFrame(() => setTimeout(() => this.layOutRest()));
+      }
     });
   }
 
@@ -108,12 +114,19 @@ export class ChartView {
 
   /** Tells the playhead of scrolling that it did not ask for, and of a long chart's growth. */
   notePlace(): void {
+    this.layOutRest();
     const now = { top: this.host.scrollTop, range: this.range() };
     // A rotation moves the scroller too, and `show` is about to put that right.
     const resized = this.host.clientWidth !== this.known.width;
     if (resized || (now.top === this.known.top && now.range === this.known.range)) return;
     this.known = { ...this.known, ...now };
     if (now.range > 0) this.playhead.scrollTo(clamp(now.top / now.range, 0, 1));
+  }
+
+  private layOutRest(): void {
+    if (!this.host.dataset['only'] || !this.host.isConnected) return;
+    delete this.host.dataset['only'];
+    this.show(this.playhead.position().scroll);
   }
 
   private range(): number {
