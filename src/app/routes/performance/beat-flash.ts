@@ -1,12 +1,16 @@
 import { Component, effect, ElementRef, inject, viewChild } from '@angular/core';
+import { beatAfter, timeOfBeat } from '../../models/pulse';
 import { Metronome } from '../../services/stage/metronome';
 
-const FLASH_MS = 110;
+const FLASH_SECONDS = 0.11;
 
-/** Flashes with the click. The compositor runs it, so it too keeps time through a busy moment. */
+/**
+ * Flashes with the click. It is switched by a timer, because an endless animation would keep the
+ * compositor running through the whole gig, and each page turn would wait for its next frame.
+ */
 @Component({
   selector: 'app-beat-flash',
-  template: '<i #beat></i><i #accent class="accent"></i>',
+  template: '<i #lamp></i>',
   styles: `
     :host {
       position: relative;
@@ -17,40 +21,39 @@ const FLASH_MS = 110;
     }
     i {
       position: absolute;
+      inset: 0;
+    }
+    .beat {
       inset: 7px;
       background: var(--text);
-      opacity: 0;
     }
     .accent {
-      inset: 0;
       background: var(--hot);
     }
   `,
   host: { 'aria-hidden': 'true', '[hidden]': '!metronome.running()' },
 })
 export class BeatFlash {
-  private readonly beat = viewChild.required<ElementRef<HTMLElement>>('beat');
-  private readonly accent = viewChild.required<ElementRef<HTMLElement>>('accent');
+  private readonly lamp = viewChild.required<ElementRef<HTMLElement>>('lamp');
 
   protected readonly metronome = inject(Metronome);
 
   constructor() {
     effect((onCleanup) => {
-      const pulse = this.metronome.heard();
-      if (!pulse) return;
-      const flash = ({ nativeElement }: ElementRef<HTMLElement>, beats: number) => {
-        const duration = (beats * 60_000) / pulse.bpm;
-        const keyframes = {
-          opacity: [1, 0, 0],
-          offset: [0, FLASH_MS / duration, 1],
-          easing: 'step-end',
-        };
-        const animation = nativeElement.animate(keyframes, { duration, iterations: Infinity });
-        animation.startTime = pulse.origin * 1000;
-        onCleanup(() => animation.cancel());
+      const [pulse, lamp] = [this.metronome.heard(), this.lamp().nativeElement];
+      if (!pulse) return lamp.removeAttribute('class');
+      let timer: number;
+      // The state comes from the clock each time, so a late timer never puts the flash out of step.
+      const update = () => {
+        const now = performance.now() / 1000;
+        const beat = beatAfter(pulse, now - FLASH_SECONDS);
+        const start = timeOfBeat(pulse, beat);
+        const lit = now >= start;
+        lamp.className = !lit ? '' : beat % pulse.beatsPerBar === 0 ? 'accent' : 'beat';
+        timer = setTimeout(update, Math.ceil((start + (lit ? FLASH_SECONDS : 0) - now) * 1000));
       };
-      flash(this.beat(), 1);
-      flash(this.accent(), pulse.beatsPerBar);
+      update();
+      onCleanup(() => clearTimeout(timer));
     });
   }
 }
