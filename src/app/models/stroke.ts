@@ -61,6 +61,10 @@ export function strokeIn(frame: Frame, points: readonly Point[]): Pick<Stroke, '
   };
 }
 
+export function sameStrokes(a: readonly Stroke[], b: readonly Stroke[]): boolean {
+  return a.length === b.length && a.every(({ id }, index) => id === b[index]?.id);
+}
+
 export function pointsOf({ points }: Stroke, { width, height }: Size): Point[] {
   return Array.from({ length: points.length >> 1 }, (_, i) => ({
     x: (points[2 * i] ?? 0) * width,

@@ -5,7 +5,7 @@
     [attr.aria-label]="'Page ' + view().number"
     [hidden]="state() !== 'ready'"
   ></canvas>
-  @if (state() === 'ready') {
+  @if (state() === 'ready' && inkLayered()) {
     <canvas
       [appPageInk]="ink().strokes()"
       [size]="playhead.sizeOf(view().page)"

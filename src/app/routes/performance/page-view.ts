@@ -7,6 +7,7 @@ import {
   inject,
   input,
   linkedSignal,
+  signal,
   untracked,
   viewChild,
 } from '@angular/core';
@@ -21,7 +22,10 @@ import {
 } from '../../models/geometry';
 import type { Placement } from '../../models/page-layout';
 import { type Page, pageId } from '../../models/song';
+import { sameStrokes, type Stroke } from '../../models/stroke';
+import { ImageTools } from '../../services/pages/image-tools';
 import { PageImages } from '../../services/pages/page-images';
+import { PenTool } from '../../services/stage/pen-tool';
 import { Playhead } from '../../services/stage/playhead';
 import { InkStore } from '../../services/storage/ink-store';
 import { showBitmap } from '../parts/show-bitmap';
@@ -52,6 +56,9 @@ const GIVE_WAY_MS = 50;
  * One page at a time. Pages that are not shown are laid out and covered, so a turn draws nothing:
  * it only changes which layers are seen. The canvas is reused, because one that is thrown away
  * holds a page of memory until it is collected. It is hidden until it holds the right page.
+ *
+ * Ink is painted into the page's image, because a second layer doubles the cost of a turn. It has a
+ * layer of its own only while a tool is on, and until the image has caught up.
  */
 @Component({
   selector: 'app-page-view',
@@ -66,6 +73,8 @@ const GIVE_WAY_MS = 50;
 })
 export class PageView {
   private readonly images = inject(PageImages);
+  private readonly tools = inject(ImageTools);
+  private readonly pen = inject(PenTool);
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly inks = inject(InkStore);
   protected readonly playhead = inject(Playhead);
@@ -89,9 +98,22 @@ export class PageView {
     equal: sameSize,
   });
 
+  private readonly inkInImage = signal<readonly Stroke[]>([]);
+  private readonly inkForImage = computed(() => (this.pen.tool() ? [] : this.ink().strokes()), {
+    equal: sameStrokes,
+  });
+  protected readonly inkLayered = computed(
+    () => !!this.pen.tool() || !sameStrokes(this.inkInImage(), this.inkForImage()),
+  );
+  private readonly repaints = signal(0);
+
   constructor() {
+    effect(() => {
+      if (this.state() !== 'ready' || sameStrokes(this.inkInImage(), this.inkForImage())) return;
+      this.repaints.update((count) => count + 1);
+    });
     effect((onCleanup) => {
-      this.id();
+      void [this.id(), this.repaints()];
       const wanted = this.wanted();
       const stop = new AbortController();
       onCleanup(() => stop.abort());
@@ -119,8 +141,11 @@ export class PageView {
     const { page, detail, shown } = this.view();
     const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
     const demand = (delay: number) => ({ signal, priority: () => this.view().distance + delay });
-    const show = (bitmap: ImageBitmap) => {
+    const show = async (plain: ImageBitmap) => {
+      const strokes = this.inkForImage();
+      const bitmap = await this.tools.withInk(plain, strokes);
       if (signal.aborted) return bitmap.close();
+      this.inkInImage.set(strokes);
       this.playhead.learnSize(page, { width: bitmap.width, height: bitmap.height });
       showBitmap(this.canvas().nativeElement, bitmap);
       this.state.set('ready');
@@ -129,9 +154,10 @@ export class PageView {
       const showing = this.state() === 'ready';
       if (showing || !shown) await wait(showing ? REST_MS : GIVE_WAY_MS);
       signal.throwIfAborted();
-      if (!showing || detail === 1) show(await this.images.quick(page, wanted, demand(0)));
+      if (!showing || detail === 1) await show(await this.images.quick(page, wanted, demand(0)));
       const needsDetail = Math.abs(scaleToFit(this.playhead.sizeOf(page), wanted) - 1) > 0.02;
-      if (needsDetail && !signal.aborted) show(await this.images.sharp(page, wanted, demand(10)));
+      if (needsDetail && !signal.aborted)
+        await show(await this.images.sharp(page, wanted, demand(10)));
     } catch {
       if (!signal.aborted && this.state() !== 'ready') this.state.set('failed');
     }

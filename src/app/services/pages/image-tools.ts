@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
 import { type Remote, transfer, wrap } from 'comlink';
-import type { Size } from '../../models/geometry';
+import { sameSize, shrunkToFit, type Size } from '../../models/geometry';
 import type { Stroke } from '../../models/stroke';
 import type { ImageWorker } from './image.worker';
 
@@ -19,12 +19,19 @@ export class ImageTools {
   private readonly decoder = startWorker();
   private encoder?: Remote<ImageWorker>;
 
-  shrink(source: Blob | ImageBitmap, box: Size): Promise<ImageBitmap> {
+  async shrink(source: Blob | ImageBitmap, box: Size): Promise<ImageBitmap> {
+    if (source instanceof ImageBitmap && sameSize(shrunkToFit(source, box), source)) return source;
     return this.decoder.shrink(handedOver(source), box);
   }
 
   ink(strokes: readonly Stroke[], size: Size): Promise<ImageBitmap> {
     return this.decoder.ink(strokes, size);
+  }
+
+  async withInk(page: ImageBitmap, strokes: readonly Stroke[]): Promise<ImageBitmap> {
+    if (strokes.length === 0) return page;
+    const size = { width: page.width, height: page.height };
+    return this.decoder.ink(strokes, size, transfer(page, [page]));
   }
 
   encode(source: Blob | ImageBitmap, box: Size, options: ImageEncodeOptions): Promise<Blob> {

@@ -30,8 +30,8 @@ const tools = {
     return transfer(result, [result]);
   },
 
-  ink(strokes: readonly Stroke[], size: Size): ImageBitmap {
-    const canvas = new OffscreenCanvas(size.width, size.height);
+  ink(strokes: readonly Stroke[], size: Size, page?: ImageBitmap): ImageBitmap {
+    const canvas = page ? paint(page, size) : new OffscreenCanvas(size.width, size.height);
     const context = canvas.getContext('2d');
     if (context) paintInk(context, strokes, size);
     const image = canvas.transferToImageBitmap();
