@@ -15,6 +15,7 @@ import {
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { searchSongs } from '../../models/search';
 import type { Song } from '../../models/song';
+import { PageImages } from '../../services/pages/page-images';
 import { LibraryStore } from '../../services/storage/library-store';
 
 const ROW_REM = 4;
@@ -47,7 +48,11 @@ const ROW_REM = 4;
       (scrolledIndexChange)="scrolled.emit($event * rowHeight)"
     >
       <ul>
-        <li *cdkVirtualFor="let song of found(); trackBy: byPlace" [style.height.px]="rowHeight">
+        <li
+          *cdkVirtualFor="let song of found(); trackBy: byPlace"
+          [style.height.px]="rowHeight"
+          (pointerdown)="touch(song)"
+        >
           <ng-container *ngTemplateOutlet="row(); context: { $implicit: song }" />
         </li>
       </ul>
@@ -99,10 +104,13 @@ const ROW_REM = 4;
 })
 export class SongList {
   private readonly store = inject(LibraryStore);
+  private readonly images = inject(PageImages);
   private readonly viewport = viewChild.required(CdkVirtualScrollViewport);
 
   readonly query = model('');
   readonly startAt = input(0);
+  /** Whether a tap on a row opens its song. */
+  readonly opens = input(false);
   readonly scrolled = output<number>();
 
   protected readonly row = contentChild.required<TemplateRef<{ $implicit: Song }>>(TemplateRef);
@@ -118,6 +126,11 @@ export class SongList {
       // The viewport learns its full height a moment after its first render.
       if (offset > 0) requestAnimationFrame(() => this.viewport().scrollToOffset(offset));
     });
+  }
+
+  /** The first page is decoded while the finger is down. */
+  protected touch({ pages: [first] }: Song): void {
+    if (first && this.opens()) this.images.expect(first);
   }
 
   protected search(query: string): void {

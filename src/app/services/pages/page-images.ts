@@ -8,6 +8,9 @@ import { PageCache } from './page-cache';
 import { PdfRenderer } from './pdf-renderer';
 import { BACKGROUND, type Demand, RenderQueue } from './render-queue';
 
+/** Longer than a tap. */
+const EXPECTED_MS = 1000;
+
 /** Bitmaps of pages. The caller owns each one, and closes or hands it on. */
 @Injectable({ providedIn: 'root' })
 export class PageImages {
@@ -17,6 +20,15 @@ export class PageImages {
   private readonly tools = inject(ImageTools);
   private readonly queue = new RenderQueue();
   private readonly box = preparedBox(screen, devicePixelRatio);
+  private expected?: { readonly name: string; readonly image: Promise<ImageBitmap | null> };
+
+  /** Decodes a prepared page that is likely to be asked for in a moment. */
+  expect(page: Page): void {
+    const expected = { name: this.nameOf(page), image: this.prepared(page, this.box) };
+    this.dropExpected();
+    this.expected = expected;
+    setTimeout(() => this.expected === expected && this.dropExpected(), EXPECTED_MS);
+  }
 
   /** The fastest image that fits the box. It is smaller than the box if the screen is. */
   async quick(page: Page, box: Size, demand: Demand): Promise<ImageBitmap> {
@@ -61,6 +73,11 @@ export class PageImages {
     });
   }
 
+  private dropExpected(): void {
+    void this.expected?.image.then((image) => image?.close());
+    this.expected = undefined;
+  }
+
   private nameOf(page: Page): string {
     return `${pageId(page)}.${this.box.width}x${this.box.height}.png`;
   }
@@ -72,9 +89,11 @@ export class PageImages {
 
   private async prepared(page: Page, box: Size): Promise<ImageBitmap | null> {
     const name = this.nameOf(page);
-    const file = await this.cache.get(name);
+    const early = this.expected?.name === name ? this.expected.image : null;
+    if (early) this.expected = undefined;
+    const source = await (early ?? this.cache.get(name));
     try {
-      return file && (await this.tools.shrink(file, box));
+      return source && (await this.tools.shrink(source, box));
     } catch {
       await this.cache.remove(name);
       return null;
