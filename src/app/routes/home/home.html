@@ -30,6 +30,7 @@
   } @else {
     <app-song-list
       [(query)]="navigation.homeQuery"
+      [opens]="true"
       [startAt]="navigation.homeScroll.songs"
       (scrolled)="navigation.homeScroll.songs = $event"
     >
