@@ -2,7 +2,11 @@ import { afterNextRender, Component, computed, ElementRef, inject, signal } from
 import { countOf } from '../../models/fields';
 import { type Gig, localDay, orderGigs, songIdsOf } from '../../models/gig';
 import { LibraryStore } from '../../services/storage/library-store';
+import { afterPaint } from '../parts/after-paint';
 import { Navigation } from '../parts/navigation';
+
+/** More rows than any screen holds. The rest are made once these have been shown. */
+const FIRST_ROWS = 16;
 
 const MONTH = new Intl.DateTimeFormat(undefined, { month: 'short' });
 const DATE = new Intl.DateTimeFormat(undefined, {
@@ -44,16 +48,23 @@ export class GigList {
 
   protected readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   protected readonly navigation = inject(Navigation);
+  private readonly limit = signal(this.navigation.homeScroll.gigs > 0 ? Infinity : FIRST_ROWS);
   protected readonly sections = computed(() => {
     const { upcoming, past } = orderGigs(this.store.gigs(), this.today());
     return Object.entries({ Upcoming: upcoming, Past: past })
       .filter(([, gigs]) => gigs.length > 0)
-      .map(([name, gigs]) => ({ name, rows: gigs.map((gig) => describe(gig, this.today())) }));
+      .map(([name, gigs]) => ({
+        name,
+        rows: gigs.slice(0, this.limit()).map((gig) => describe(gig, this.today())),
+      }));
   });
 
   constructor() {
     const offset = this.navigation.homeScroll.gigs;
-    if (offset > 0) afterNextRender(() => (this.host.scrollTop = offset));
+    afterNextRender(() => {
+      if (offset > 0) this.host.scrollTop = offset;
+      afterPaint(() => this.limit.set(Infinity));
+    });
   }
 
   protected checkDay(): void {

@@ -12,6 +12,7 @@ import { Playhead } from '../../services/stage/playhead';
 import { SongViews } from '../../services/stage/song-views';
 import { StageCharts } from '../../services/stage/stage-charts';
 import { InkStore } from '../../services/storage/ink-store';
+import { afterPaint } from '../parts/after-paint';
 import { ChartSheet } from '../parts/chart-sheet';
 import { ChartInk } from './chart-ink';
 import type { Movement } from './gestures';
@@ -100,9 +101,7 @@ export class ChartView {
         this.playhead.viewport(),
       ];
       this.show(this.playhead.position().scroll);
-      if (this.charts.chart() && this.host.dataset['only']) {
-        requestAnimationFrame(() => setTimeout(() => this.layOutRest()));
-      }
+      if (this.charts.chart() && this.host.dataset['only']) afterPaint(() => this.layOutRest());
     });
   }
 
