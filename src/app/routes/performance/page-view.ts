@@ -102,15 +102,15 @@ export class PageView {
   private readonly inkForImage = computed(() => (this.pen.tool() ? [] : this.ink().strokes()), {
     equal: sameStrokes,
   });
-  protected readonly inkLayered = computed(
-    () => !!this.pen.tool() || !sameStrokes(this.inkInImage(), this.inkForImage()),
-  );
+  private readonly inkBehind = computed(() => !sameStrokes(this.inkInImage(), this.inkForImage()));
+  protected readonly inkLayered = computed(() => !!this.pen.tool() || this.inkBehind());
   private readonly repaints = signal(0);
 
   constructor() {
     effect(() => {
-      if (this.state() !== 'ready' || sameStrokes(this.inkInImage(), this.inkForImage())) return;
-      this.repaints.update((count) => count + 1);
+      // A repaint may itself be behind by the time that it arrives.
+      this.inkInImage();
+      if (this.state() === 'ready' && this.inkBehind()) this.repaints.update((count) => count + 1);
     });
     effect((onCleanup) => {
       void [this.id(), this.repaints()];
@@ -156,7 +156,8 @@ export class PageView {
       signal.throwIfAborted();
       if (!showing || detail === 1) await show(await this.images.quick(page, wanted, demand(0)));
       const needsDetail = Math.abs(scaleToFit(this.playhead.sizeOf(page), wanted) - 1) > 0.02;
-      if (needsDetail && !signal.aborted)
+      signal.throwIfAborted();
+      if (needsDetail || (detail !== 1 && this.inkBehind()))
         await show(await this.images.sharp(page, wanted, demand(10)));
     } catch {
       if (!signal.aborted && this.state() !== 'ready') this.state.set('failed');
