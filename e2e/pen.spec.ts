@@ -77,6 +77,27 @@ test.describe('on a score', () => {
     await hasInk(page, spots, [false, true, true]);
   });
 
+  test('ink that has become part of a zoomed page can still be erased', async ({ app, page }) => {
+    const spots = [
+      [1, 0.4, 0.3],
+      [1, 0.6, 0.3],
+    ];
+    for (const spot of spots) await app.draw(await on(page, ...spot));
+    await app.button('Pen').click();
+    await app.zoom(3);
+    const paper = page.getByRole('img', { name: 'Page 1' });
+    await expect.poll(() => paper.evaluate((c) => c.width > innerWidth)).toBe(true);
+    await expect(page.locator('app-page-view.shown canvas')).toHaveCount(1);
+    await hasInk(page, spots);
+
+    await app.button('Eraser').click();
+    await app.draw(await on(page, ...spots[0]));
+    await hasInk(page, spots, [false, true]);
+    await app.button('Eraser').click();
+    await expect(page.locator('app-page-view.shown canvas')).toHaveCount(1);
+    await hasInk(page, spots, [false, true]);
+  });
+
   test('a finger draws until a stylus comes; then a palm neither draws, zooms nor turns', async ({
     app,
     page,
