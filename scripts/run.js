@@ -3,7 +3,7 @@ import { ensureChromium, ensureNode, ensurePackages, run } from './toolchain.js'
 
 const [name, ...extra] = process.argv.slice(2);
 const build = [
-  ['node', 'scripts/copy-pdf-workers.js'],
+  ['node', 'scripts/build-pdf-workers.js'],
   ['ng', 'build'],
 ];
 const tasks = {

@@ -5,6 +5,9 @@ import type { Song } from './song';
 /** The toolbar's height in CSS pixels. */
 export const TOOLBAR_HEIGHT = 48;
 
+/** iOS blanks a canvas past about 16 Mpx, and all canvases past 256 MB between them. */
+export const MAX_PAGE_PIXELS = 10e6;
+
 /** Stands in for a page whose image has not arrived. */
 export const A4: Size = { width: 210, height: 297 };
 

@@ -75,7 +75,7 @@ export class SongReader {
   private async image(song: Song, data: Blob): Promise<Draft> {
     try {
       checkPixels(await measure(data));
-      const photo = await this.tools.encode(data, PHOTO_BOX, { type: 'image/jpeg', quality: 0.9 });
+      const photo = await this.tools.jpeg(data, PHOTO_BOX);
       const file = `${crypto.randomUUID()}.jpg`;
       return { song: { ...song, pages: [{ file, number: 1 }] }, files: new Map([[file, photo]]) };
     } catch (error) {

@@ -4,8 +4,20 @@ import { sameSize, shrunkToFit, type Size } from '../../models/geometry';
 import type { Stroke } from '../../models/stroke';
 import type { ImageWorker } from './image.worker';
 
-function startWorker(): Remote<ImageWorker> {
-  return wrap(new Worker(new URL('./image.worker', import.meta.url), { type: 'module' }));
+function startWorker(): Worker {
+  return new Worker(new URL('./image.worker', import.meta.url), { type: 'module' });
+}
+
+/**
+ * Encoding is slow, so it gets a worker of its own and a page on its way to the screen never waits.
+ * Ending that worker frees the image, which the encoder would hold until it is collected.
+ */
+function encode(job: (tools: Remote<ImageWorker>) => Promise<Blob>): Promise<Blob> {
+  const worker = startWorker();
+  return new Promise<Blob>((resolve, reject) => {
+    worker.onerror = () => reject(new Error('The image worker did not start.'));
+    job(wrap(worker)).then(resolve, reject);
+  }).finally(() => worker.terminate());
 }
 
 function handedOver(source: Blob | ImageBitmap): Blob | ImageBitmap {
@@ -15,9 +27,7 @@ function handedOver(source: Blob | ImageBitmap): Blob | ImageBitmap {
 /** Image work off the main thread. A bitmap that is passed in is used up. */
 @Injectable({ providedIn: 'root' })
 export class ImageTools {
-  // Encoding is slow, so it has a worker of its own and a page on its way to the screen never waits.
-  private readonly decoder = startWorker();
-  private encoder?: Remote<ImageWorker>;
+  private readonly decoder = wrap<ImageWorker>(startWorker());
 
   async shrink(source: Blob | ImageBitmap, box: Size): Promise<ImageBitmap> {
     if (source instanceof ImageBitmap && sameSize(shrunkToFit(source, box), source)) return source;
@@ -34,7 +44,12 @@ export class ImageTools {
     return this.decoder.ink(strokes, size, transfer(page, [page]));
   }
 
-  encode(source: Blob | ImageBitmap, box: Size, options: ImageEncodeOptions): Promise<Blob> {
-    return (this.encoder ??= startWorker()).encode(handedOver(source), box, options);
+  /** Upright, on white, and no larger than the box. */
+  jpeg(photo: Blob, box: Size): Promise<Blob> {
+    return encode((tools) => tools.jpeg(photo, box));
+  }
+
+  png(page: ImageBitmap): Promise<Blob> {
+    return encode((tools) => tools.png(transfer(page, [page])));
   }
 }

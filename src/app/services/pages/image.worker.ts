@@ -38,12 +38,19 @@ const tools = {
     return transfer(image, [image]);
   },
 
-  async encode(source: Blob | ImageBitmap, box: Size, options: ImageEncodeOptions): Promise<Blob> {
-    const image = await decode(source);
-    const canvas = paint(image, shrunkToFit(image, box));
-    const file = await canvas.convertToBlob(options);
-    canvas.width = 0;
-    return file;
+  async jpeg(photo: Blob, box: Size): Promise<Blob> {
+    const image = await decode(photo);
+    return paint(image, shrunkToFit(image, box)).convertToBlob({
+      type: 'image/jpeg',
+      quality: 0.9,
+    });
+  },
+
+  png(page: ImageBitmap): Promise<Blob> {
+    // This kind of context takes the bitmap without a copy.
+    const canvas = new OffscreenCanvas(page.width, page.height);
+    canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(page);
+    return canvas.convertToBlob();
   },
 };
 

@@ -20,6 +20,7 @@ export class PageImages {
   private readonly tools = inject(ImageTools);
   private readonly queue = new RenderQueue();
   private readonly box = preparedBox(screen, devicePixelRatio);
+  private encoding?: Promise<unknown>;
   private expected?: { readonly name: string; readonly image: Promise<ImageBitmap | null> };
 
   /** Decodes a prepared page that is likely to be asked for in a moment. */
@@ -39,7 +40,7 @@ export class PageImages {
         // It may have been prepared while this job waited.
         const ready = await this.prepared(page, box);
         if (ready) return ready;
-        const image = await this.pdfs.render(page, this.box);
+        const image = await this.render(page, this.box);
         void this.store(page, await createImageBitmap(image));
         return this.tools.shrink(image, box);
       })
@@ -49,7 +50,7 @@ export class PageImages {
   /** The page with all the detail that the box can hold. */
   sharp(page: Page, box: Size, demand: Demand): Promise<ImageBitmap> {
     if (!isPdfPage(page)) return this.quick(page, box, demand);
-    return this.queue.run(demand, () => this.pdfs.render(page, box));
+    return this.queue.run(demand, () => this.render(page, box));
   }
 
   /** Makes sure that the page is in the cache, and gives its size there. */
@@ -59,7 +60,7 @@ export class PageImages {
     if (size !== undefined) return size;
     const { stored } = await this.queue.run(BACKGROUND, async () => {
       if (await this.cache.get(name)) return {};
-      return { stored: this.store(page, await this.pdfs.render(page, this.box)) };
+      return { stored: this.store(page, await this.render(page, this.box)) };
     });
     await stored;
     return (await this.cache.keep(name)) ?? 0;
@@ -82,9 +83,16 @@ export class PageImages {
     return `${pageId(page)}.${this.box.width}x${this.box.height}.png`;
   }
 
+  /** Waits until the last page has been encoded, so that two are never in memory for it. */
+  private async render(page: Page, box: Size): Promise<ImageBitmap> {
+    await this.encoding;
+    return this.pdfs.render(page, box);
+  }
+
   private store(page: Page, image: ImageBitmap): Promise<void> {
-    const encoded = this.tools.encode(image, this.box, { type: 'image/png' });
-    return this.cache.put(this.nameOf(page), encoded);
+    const png = this.tools.png(image);
+    this.encoding = png.catch(() => null);
+    return this.cache.put(this.nameOf(page), png);
   }
 
   private async prepared(page: Page, box: Size): Promise<ImageBitmap | null> {

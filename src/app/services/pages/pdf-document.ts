@@ -11,11 +11,10 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { fitted, scaleToFit, shrunkToArea, type Size } from '../../models/geometry';
 import { checkPdfEnds, PDF_END_BYTES, unreadable } from '../../models/import-rules';
+import { MAX_PAGE_PIXELS } from '../../models/page-layout';
 import { readingRotation } from '../../models/page-orientation';
 import { asProblem } from '../../models/problem';
 
-/** iOS blanks a canvas past about 16 Mpx, and all canvases past 256 MB between them. */
-const MAX_PIXELS = 10e6;
 /** The shared worker outlives its last document this long, for the next file of a batch. */
 const WORKER_IDLE_MS = 1000;
 
@@ -86,6 +85,8 @@ export class PdfDocument {
       range,
       verbosity,
       worker: (worker ??= PDFWorker.create({ verbosity })),
+      // Opening reads each page's entry, and those lie far apart in a scanned book.
+      rangeChunkSize: 8192,
       disableAutoFetch: true,
       disableStream: true,
       wasmUrl: asset('wasm/'),
@@ -122,7 +123,7 @@ export class PdfDocument {
     const page = await this.pdf.getPage(number);
     const rotation = await uprightRotation(page);
     const natural = page.getViewport({ scale: 1, rotation });
-    const size = shrunkToArea(fitted(natural, box), MAX_PIXELS);
+    const size = shrunkToArea(fitted(natural, box), MAX_PAGE_PIXELS);
     const canvas = Object.assign(document.createElement('canvas'), size);
     try {
       const viewport = page.getViewport({ scale: scaleToFit(natural, size), rotation });
