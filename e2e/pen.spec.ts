@@ -241,3 +241,26 @@ test('ink on a chart stays with its word through transposing, zoom, rotation and
   await app.draw((await underCoda())[0]);
   await marked(false);
 });
+
+test('a note in a chart’s margin stays whole and in view on a narrower screen', async ({
+  app,
+  page,
+}) => {
+  await app.importSong('ChordPro file', chart('Chart', '[G]A short line\nAnother'));
+  await app.play('Songs', 'Chart');
+  await app.button('Pen').click();
+  const { y } = await app.text('line').boundingBox();
+  for (const x of [700, 712, 724]) await app.draw({ x, y }, { x, y: y + 20 });
+  await page.setViewportSize(PHONE);
+  const places = () =>
+    page
+      .locator('.ink path')
+      .evaluateAll((all) => all.map((path) => Math.round(path.getBoundingClientRect().x)));
+  await expect.poll(async () => Math.max(...(await places()))).toBeLessThan(PHONE.width);
+  const [first, second, third] = await places();
+  expect([first > 200, second - first, third - second]).toEqual([
+    true,
+    expect.closeTo(8, -0.5),
+    expect.closeTo(8, -0.5),
+  ]);
+});

@@ -107,7 +107,7 @@ button:disabled {
 
   &.even > * {
     flex: 1;
-    padding-inline: 8px;
+    padding-inline: 4px;
   }
 }
 

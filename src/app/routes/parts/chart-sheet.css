@@ -113,10 +113,10 @@ app-chart-sheet {
     font-family: ui-monospace, Menlo, Consolas, monospace;
   }
 
-  /* Tablature shrinks to keep its lines whole, and wraps only when that would be unreadable. */
+  /* Tablature shrinks to keep its lines whole, and scrolls sideways when that would be unreadable. */
   .tab {
     padding-block: 0;
-    font-size: clamp(0.4em, 94cqw / var(--tab-columns) / 0.61, 0.85em);
-    word-break: break-all;
+    font-size: clamp(0.6em, 94cqw / var(--tab-columns) / 0.61, 0.85em);
+    white-space: pre;
   }
 }

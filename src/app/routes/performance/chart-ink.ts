@@ -1,9 +1,10 @@
 import { afterRenderEffect, computed, Directive, inject, input } from '@angular/core';
 import { Anchors } from '../../models/chordpro/anchor';
-import { boundsOf, clamp, type Point } from '../../models/geometry';
+import { boundsOf, clamp, overlap, type Point, type Rect } from '../../models/geometry';
 import {
   CHART_INK_COLOURS,
   type Frame,
+  inkBounds,
   pointsOf,
   smoothPath,
   type Stroke,
@@ -15,6 +16,8 @@ import type { InkSurface, PlacedStroke, StrokeOnScreen } from './ink-surface';
 const SVG = 'http://www.w3.org/2000/svg';
 /** An underline belongs to the line above it, so a stroke counts as this much higher than it is. */
 const UNDERLINE_PX = 5;
+/** The widest gap between two letters of one note. */
+const HANDWRITING_PX = 16;
 
 function drawing(stroke: Stroke): SVGElement {
   const path = document.createElementNS(SVG, 'path');
@@ -46,6 +49,21 @@ function frameOf(word: Element): Frame {
   return { x, y, width: em, height: em };
 }
 
+/** A note in the margin moves in when zoom or a narrower screen would push it off the edge. */
+function keepInView(drawn: readonly [Stroke, SVGElement][]): void {
+  const notes = [...Map.groupBy(drawn, ([, svg]) => svg.parentElement)].flatMap(([word, group]) => {
+    const edge = word?.closest('app-chart-sheet')?.getBoundingClientRect();
+    if (!word || !edge) return [];
+    const frame = frameOf(word);
+    const ink = boundsOf(group.flatMap(([stroke]) => pointsOf(stroke, frame)));
+    const overhang = frame.x + ink.x + ink.width - edge.right;
+    // Ink that starts on its word, such as an underline, stays on it.
+    const shift = ink.x > word.offsetWidth ? clamp(overhang, 0, frame.x + ink.x - edge.left) : 0;
+    return group.map(([, svg]) => ({ svg, shift }));
+  });
+  for (const { svg, shift } of notes) svg.style.left = `${-shift}px`;
+}
+
 /**
  * Ink on a chart. Each stroke is an element inside its word, sized in ems, so the browser's own
  * layout carries it through zoom, wrapping and transposition.
@@ -57,6 +75,8 @@ export class ChartInk implements InkSurface {
   private drawn = new Map<Stroke, SVGElement>();
 
   readonly appChartInk = input.required<InkSheet>();
+  /** Changes whenever the words may have moved. */
+  readonly layout = input.required<unknown>();
   readonly colours = CHART_INK_COLOURS;
 
   constructor() {
@@ -72,12 +92,17 @@ export class ChartInk implements InkSurface {
       }
       for (const [stroke, svg] of this.drawn) if (!drawn.has(stroke)) svg.remove();
       this.drawn = drawn;
+      this.layout();
+      keepInView([...drawn]);
     });
   }
 
   place(points: readonly Point[]): PlacedStroke[] {
     const { x, y, width, height } = boundsOf(points);
     const centre = { x: x + width / 2, y: y + height / 2 - UNDERLINE_PX };
+    const neighbour = this.neighbour(boundsOf(points, HANDWRITING_PX));
+    if (neighbour) return [{ ...neighbour, anchor: neighbour.stroke.anchor, points }];
+
     const rows = [...this.view.rowElements()].filter(([, row]) => row.hasChildNodes());
     const row = nearest(rows, centre);
     const word = row && nearest([...row[1].children].entries(), centre);
@@ -93,5 +118,15 @@ export class ChartInk implements InkSurface {
       stroke,
       frame: svg.getBoundingClientRect(),
     }));
+  }
+
+  /** Letters of one handwritten note share a word, so that a wrapping line cannot part them. */
+  private neighbour(reach: Rect): StrokeOnScreen | undefined {
+    const last = this.strokesNear().at(-1);
+    if (!last) return undefined;
+    const ink = inkBounds(last.stroke, last.frame);
+    const small = Math.max(ink.width, reach.width - 2 * HANDWRITING_PX) < 2 * last.frame.width;
+    const near = overlap(reach, { ...ink, x: ink.x + last.frame.x, y: ink.y + last.frame.y });
+    return small && near ? last : undefined;
   }
 }

@@ -8,6 +8,7 @@ import {
 } from '@angular/core';
 import { clamp } from '../../models/geometry';
 import { clampZoom } from '../../models/page-layout';
+import { PenTool } from '../../services/stage/pen-tool';
 import { Playhead } from '../../services/stage/playhead';
 import { SongViews } from '../../services/stage/song-views';
 import { StageCharts } from '../../services/stage/stage-charts';
@@ -29,6 +30,7 @@ import type { Movement } from './gestures';
       @if (charts.chart(); as chart) {
         <app-chart-sheet
           [appChartInk]="ink"
+          [layout]="layout()"
           [chart]="chart"
           [transposition]="charts.transposition()"
         />
@@ -46,11 +48,11 @@ import type { Movement } from './gestures';
     :host {
       position: absolute;
       inset: 0;
-      overflow: hidden auto;
+      overflow: auto;
       overscroll-behavior: none;
       scrollbar-color: var(--muted) transparent;
       scrollbar-width: thin;
-      touch-action: pan-y;
+      touch-action: pan-x pan-y;
       --chord: var(--hot);
     }
     .column {
@@ -74,8 +76,9 @@ export class ChartView {
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly content = viewChild.required<ElementRef<HTMLElement>>('content');
   private readonly playhead = inject(Playhead);
+  private readonly pen = inject(PenTool);
   private readonly views = inject(SongViews);
-  /** The scroller as this view last left them. */
+  /** The scroller as this view last left it. */
   private known = { top: 0, range: 0, width: 0 };
 
   readonly surface = viewChild(ChartInk);
@@ -87,25 +90,29 @@ export class ChartView {
     return song ? this.views.of(song).zoom : 1;
   });
 
+  /** Each of these moves the words, and so changes where the same place now is. */
+  protected readonly layout = computed(() => [
+    this.charts.chart(),
+    this.charts.transposition(),
+    this.zoom(),
+    this.playhead.viewport(),
+  ]);
+
   constructor() {
     // Laying out a whole song takes two frames, so the end that the player arrives at goes first.
     const { scroll } = this.playhead.position();
     if (scroll === 0 || scroll === 1) this.host.dataset['only'] = scroll === 0 ? 'top' : 'end';
     this.playhead.chartOverflow = () => this.range() / (this.host.clientHeight || 1);
     afterRenderEffect(() => {
-      // Each of these changes the chart's height, and so where the same place now is.
-      void [
-        this.charts.chart(),
-        this.charts.transposition(),
-        this.zoom(),
-        this.playhead.viewport(),
-      ];
+      this.layout();
       this.show(this.playhead.position().scroll);
       if (this.charts.chart() && this.host.dataset['only']) afterPaint(() => this.layOutRest());
     });
   }
 
-  follow({ scale }: Movement): void {
+  follow({ from, to, scale }: Movement): void {
+    // The ink layer covers the scroller, so the wheel does not reach it by itself.
+    if (scale === 1 && this.pen.tool()) this.host.scrollBy(from.x - to.x, from.y - to.y);
     const song = this.playhead.song();
     if (song && scale !== 1)
       this.views.adjust(song, { zoom: clampZoom(this.zoom() * scale, song.kind) });

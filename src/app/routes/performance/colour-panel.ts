@@ -20,6 +20,7 @@ import { PenTool } from '../../services/stage/pen-tool';
       border: 3px solid var(--rule);
       color: white;
       font-weight: 700;
+      white-space: nowrap;
     }
     [aria-pressed='true'] {
       border-color: var(--text);

@@ -1,4 +1,10 @@
-<div appFading class="buttons" role="toolbar" aria-label="Tools">
+<div
+  appFading
+  class="buttons"
+  role="toolbar"
+  (mousedown)="$event.preventDefault()"
+  aria-label="Tools"
+>
   <button
     class="icon-button"
     aria-label="Pen"

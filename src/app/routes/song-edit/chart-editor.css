@@ -6,7 +6,7 @@
 
 textarea,
 .scroller {
-  height: clamp(12rem, 48vh, 40rem);
+  height: max(12rem, 45vh, 100vh - 30rem);
 }
 
 textarea {

@@ -38,10 +38,10 @@ export class AutoScroll {
     });
   }
 
-  /** At the end of the chart, it starts again from the top. */
+  /** At the end of the chart, it starts again from the top. One that fits has nothing to scroll. */
   toggle(): void {
     if (!this.on() && this.playhead.position().scroll >= 1) this.playhead.scrollTo(0);
-    this.on.set(!this.on());
+    this.on.set(!this.on() && this.playhead.chartOverflow() > 0);
   }
 
   pause(): void {
