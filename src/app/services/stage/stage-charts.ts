@@ -4,6 +4,7 @@ import { transposeKey } from '../../models/chordpro/chord';
 import type { Transposition } from '../../models/chordpro/note';
 import { parseChart } from '../../models/chordpro/parse';
 import { sameValue } from '../../models/fields';
+import { LibraryStore } from '../storage/library-store';
 import { SongFiles } from '../storage/song-files';
 import { Playhead } from './playhead';
 import { SongViews } from './song-views';
@@ -15,12 +16,13 @@ const REACH = 3;
 @Injectable()
 export class StageCharts {
   private readonly playhead = inject(Playhead);
+  private readonly store = inject(LibraryStore);
   private readonly files = inject(SongFiles);
   private readonly views = inject(SongViews);
   private readonly requested = new Set<string>();
   private readonly loaded = signal<ReadonlyMap<string, Chart | 'failed'>>(new Map());
 
-  private readonly entry = computed(() => this.loaded().get(this.playhead.song()?.chart ?? ''));
+  private readonly entry = computed(() => this.loaded().get(this.playhead.song()?.id ?? ''));
   readonly failed = computed(() => this.entry() === 'failed');
   readonly chart = computed(() => {
     const entry = this.entry();
@@ -54,14 +56,16 @@ export class StageCharts {
         ...slots.slice(index, index + REACH + 1),
         ...slots.slice(Math.max(0, index - REACH), index),
       ];
-      for (const { song } of near) if (song?.chart) void this.load(song.chart);
+      for (const { song } of near) if (song?.chart) void this.load(song.id, song.chart);
     });
   }
 
-  private async load(file: string): Promise<void> {
-    if (this.requested.has(file)) return;
-    this.requested.add(file);
+  private async load(id: string, fileAtStart: string): Promise<void> {
+    if (this.requested.has(id)) return;
+    this.requested.add(id);
+    // An edit in another tab replaces the file.
+    const file = this.store.songsById().get(id)?.chart ?? fileAtStart;
     const chart = await this.files.chartText(file).then(parseChart, () => 'failed' as const);
-    this.loaded.update((charts) => new Map(charts).set(file, chart));
+    this.loaded.update((charts) => new Map(charts).set(id, chart));
   }
 }
