@@ -264,3 +264,33 @@ test('a note in a chart’s margin stays whole and in view on a narrower screen'
     expect.closeTo(8, -0.5),
   ]);
 });
+
+test.describe('while the screen is not redrawn', () => {
+  test.use({ ownClock: true });
+
+  test('the pen works from the moment that its button is pressed', async ({ app, page }) => {
+    await app.importSong('PDF file', await pdf('Score', ['cyan', 'green']));
+    await app.play('Songs', 'Score');
+    await app.shows('cyan');
+    const nearEdge = [1, 0.9, 0.5];
+    const spot = await on(page, ...nearEdge);
+    const [pen, eraser] = await Promise.all(
+      ['Pen', 'Eraser'].map((name) => app.button(name).boundingBox()),
+    );
+    const withoutFrames = async ({ x, y }) => {
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+      await page.mouse.click(x + 20, y + 20);
+      await app.draw(spot);
+      await page.clock.resume();
+    };
+
+    await withoutFrames(pen);
+    await hasInk(page, [nearEdge]);
+    await app.button('Pen').click();
+    await withoutFrames(eraser);
+    await hasInk(page, [nearEdge], [false]);
+    await expect(app.text('Page 1 of 2')).toBeVisible();
+    await withoutFrames(eraser);
+    await app.shows('green/cyan');
+  });
+});

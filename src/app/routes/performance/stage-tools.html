@@ -10,7 +10,7 @@
     aria-label="Pen"
     title="Pen"
     [attr.aria-pressed]="pen.tool() === 'pen'"
-    (click)="pen.toggle('pen')"
+    (click)="pick('pen')"
   >
     <ion-icon name="pen" aria-hidden="true" />
   </button>
@@ -19,7 +19,7 @@
     aria-label="Eraser"
     title="Eraser"
     [attr.aria-pressed]="pen.tool() === 'eraser'"
-    (click)="pen.toggle('eraser')"
+    (click)="pick('eraser')"
   >
     <ion-icon name="eraser" aria-hidden="true" />
   </button>

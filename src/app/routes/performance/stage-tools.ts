@@ -1,4 +1,4 @@
-import { Component, computed, effect, inject, linkedSignal } from '@angular/core';
+import { ApplicationRef, Component, computed, effect, inject, linkedSignal } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { INK_COLOURS } from '../../models/stroke';
 import { AutoScroll } from '../../services/stage/auto-scroll';
@@ -22,6 +22,7 @@ type Panel = 'colour' | 'metronome' | 'transpose' | 'speed';
   host: { '(document:keydown.escape)': 'closePanel()' },
 })
 export class StageTools {
+  private readonly app = inject(ApplicationRef);
   private readonly playhead = inject(Playhead);
 
   protected readonly autoScroll = inject(AutoScroll);
@@ -45,6 +46,12 @@ export class StageTools {
 
   closePanel(): void {
     this.panel.set(null);
+  }
+
+  /** Rendered at once: a stylus that lands before the next frame must draw, not turn the page. */
+  protected pick(tool: 'pen' | 'eraser'): void {
+    this.pen.toggle(tool);
+    this.app.tick();
   }
 
   protected toggle(panel: Panel): void {
