@@ -18,6 +18,9 @@ import { ChartSheet } from '../parts/chart-sheet';
 import { ChartInk } from './chart-ink';
 import type { Movement } from './gestures';
 
+/** The margin under the last line. No press is spent on showing it. */
+const FOOT_PX = 24;
+
 /** The current song's chart. The playhead scrolls it, and hears when a finger does. */
 @Component({
   selector: 'app-chart-view',
@@ -56,7 +59,7 @@ import type { Movement } from './gestures';
       --chord: var(--hot);
     }
     .column {
-      padding: 8px max(12px, 3vw) 24px;
+      padding: 8px max(12px, 3vw) ${FOOT_PX}px;
       font-size: calc(clamp(1.25rem, 3.6vmin, 2rem) * var(--zoom));
       will-change: translate;
     }
@@ -102,7 +105,7 @@ export class ChartView {
     // Laying out a whole song takes two frames, so the end that the player arrives at goes first.
     const { scroll } = this.playhead.position();
     if (scroll === 0 || scroll === 1) this.host.dataset['only'] = scroll === 0 ? 'top' : 'end';
-    this.playhead.chartOverflow = () => this.range() / (this.host.clientHeight || 1);
+    this.playhead.chartOverflow = () => this.overflow();
     afterRenderEffect(() => {
       this.layout();
       this.show(this.playhead.position().scroll);
@@ -136,7 +139,14 @@ export class ChartView {
   }
 
   private range(): number {
-    return Math.max(0, this.content().nativeElement.offsetHeight - this.host.clientHeight);
+    const hidden = this.content().nativeElement.offsetHeight - this.host.clientHeight;
+    return hidden > FOOT_PX ? hidden : 0;
+  }
+
+  /** Without the margin, but never so little that the pedal would pass over a chart that scrolls. */
+  private overflow(): number {
+    const range = this.range();
+    return Math.max(range - FOOT_PX, range / 2) / (this.host.clientHeight || 1);
   }
 
   /** A scroller moves in whole pixels, so the rest of a slow scroll is a translation. */
