@@ -80,6 +80,7 @@ test('a chart of nearly 1 MB is edited in parts and read to its end', async ({ a
   const text = verses(23_000);
   await app.pick('ChordPro file', chart('Long', text));
   await app.button('Next part').click();
+  await expect(app.text(/Part 2 of/)).toBeVisible();
   const part = await app.field('ChordPro text').inputValue();
   await app.field('ChordPro text').press('Control+Home');
   await page.keyboard.type('New ');

@@ -22,16 +22,19 @@
   <div class="panes">
     <div class="stack">
       <h2 class="section-head"><label for="chart-text">ChordPro text</label></h2>
-      <textarea
-        #text
-        id="chart-text"
-        autocomplete="off"
-        autocorrect="off"
-        spellcheck="false"
-        [placeholder]="example"
-        [value]="part()"
-        (input)="type(text.value)"
-      ></textarea>
+      <!-- Each part has a box of its own, so that a keystroke can never land in another part. -->
+      @for (shown of [index()]; track shown) {
+        <textarea
+          #text
+          id="chart-text"
+          autocomplete="off"
+          autocorrect="off"
+          spellcheck="false"
+          [placeholder]="example"
+          [value]="part()"
+          (input)="type(shown, text.value)"
+        ></textarea>
+      }
     </div>
     <div class="stack">
       <h2 class="section-head" id="preview-heading">Preview</h2>

@@ -52,12 +52,12 @@ export class ChartEditor implements OnInit {
       .then(() => this.parts.set(textParts(this.original)));
   }
 
-  protected type(text: string): void {
+  protected type(index: number, text: string): void {
     const said = this.index() === 0 ? (this.said ?? songForm(this.preview().details)) : null;
     // Typing never moves a boundary under the caret. Only a large paste is cut up again.
     const pieces = textParts(text);
     this.parts.update((parts) =>
-      parts.toSpliced(this.index(), 1, ...(pieces.length > 2 ? pieces : [text])),
+      parts.toSpliced(index, 1, ...(pieces.length > 2 ? pieces : [text])),
     );
     const whole = this.parts().join('');
     this.edited.emit(whole === this.original ? null : whole);
