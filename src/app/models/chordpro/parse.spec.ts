@@ -6,6 +6,7 @@ import { decodeChart } from './chart-file';
 import { followDetails } from './details';
 import { parseChart } from './parse';
 import { textParts } from './text-parts';
+import { endsMidWord } from './words';
 
 /** One line a row, a tone up. ">" marks a chorus, [a chord] moved and <a remark> did not. */
 function sheet(text) {
@@ -181,4 +182,19 @@ test.each([
   [0.25, -1, 0.25],
 ])('speed %d by %i is %d', (from, by, to) => {
   expect(steppedSpeed(from, by)).toBe(to);
+});
+
+test.each([
+  ['[Cmaj7]a[D]gain', 'a-gain'],
+  ['[C]é[D][Em]té', 'é-té'],
+  ['[C]sun-[D]set', 'sun-set'],
+  ['[C][D]word', 'word'],
+  ['[C]end[D]', 'end'],
+  ['[C]end[D], then', 'end, then'],
+  ['[C]a [D]word', 'a word'],
+])('a gap in %s reads as %s', (line, expected) => {
+  const shown = parseChart(line).rows[0].words.flatMap((word) =>
+    word.map(({ text }, index) => text + (endsMidWord(word, index) ? '-' : '')),
+  );
+  expect(shown.join('')).toBe(expected);
 });

@@ -50,6 +50,12 @@ export function lyricWords(line: string, read: BracketReader): Word[] {
   return words;
 }
 
+/** Whether a segment stops between two letters, so that a gap after it needs a hyphen. */
+export function endsMidWord(word: Word, index: number): boolean {
+  const next = word.find(({ text }, other) => other > index && text !== '');
+  return !!next && /^\p{L}/u.test(next.text) && /[\p{L}\p{M}]$/u.test(word[index]?.text ?? '');
+}
+
 /** In a grid, chords stand between the bar lines without brackets. */
 export function gridWords(line: string, read: BracketReader): Word[] {
   const cells = line.replace(/[[\]]/g, '').match(/[^\s|:~]{1,200}|[\s|:~]{1,200}/gu) ?? [];

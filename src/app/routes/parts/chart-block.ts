@@ -15,6 +15,7 @@ import {
   type Word,
 } from '../../models/chordpro/chart';
 import type { Transposition } from '../../models/chordpro/note';
+import { endsMidWord } from '../../models/chordpro/words';
 import { NearScreen } from './near-screen';
 
 type BracketNodes = [Bracket, Text][];
@@ -33,13 +34,13 @@ function element(tag: 'div' | 'span', className: string, ...children: (Node | st
 }
 
 function wordElement(word: Word, nodes: BracketNodes): HTMLElement {
-  const segments = word.map(({ bracket, text }) => {
+  const segments = word.map(({ bracket, text }, index) => {
     if (!bracket) return text;
     const name = document.createTextNode('');
     nodes.push([bracket, name]);
     const above = element('span', bracket.chords ? 'chord' : 'remark', name);
     if (bracket.chords) above.dataset['testid'] = 'chord';
-    return element('span', 'segment', above, text);
+    return element('span', endsMidWord(word, index) ? 'segment cut' : 'segment', above, text);
   });
   return element('span', word.length > 1 ? 'word joined' : 'word', ...segments);
 }

@@ -16,12 +16,19 @@ app-chart-sheet {
 
   .row {
     padding-block: 0.15em;
+    padding-inline-start: var(--inset, 0em);
     overflow-wrap: anywhere;
     white-space: pre-wrap;
   }
 
+  /* The rest of a wrapped line is set in, so that it does not read as a new one. */
+  .lyrics {
+    padding-inline-start: calc(var(--inset, 0em) + 0.8em);
+    text-indent: -0.8em;
+  }
+
   .chorus {
-    padding-inline-start: 0.6em;
+    --inset: 0.6em;
     border-inline-start: 0.2em solid var(--accent);
     background: var(--raised);
     font-weight: 650;
@@ -33,6 +40,7 @@ app-chart-sheet {
 
   .word {
     position: relative;
+    text-indent: 0;
   }
 
   .ink {
@@ -70,6 +78,19 @@ app-chart-sheet {
 
   .lyrics .segment::after {
     content: '\2060';
+  }
+
+  /* The hyphen takes no room, and is seen only in the gap that a wide chord leaves. */
+  .lyrics .cut {
+    overflow-x: clip;
+  }
+
+  .lyrics .cut::after {
+    display: inline-block;
+    width: 0;
+    color: var(--muted);
+    content: '-' / '';
+    text-indent: 0.1em;
   }
 
   .lyrics :is(.chord, .remark) {
