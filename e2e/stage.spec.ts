@@ -1,3 +1,4 @@
+import { App } from './support/app.ts';
 import { sideways, TABLET } from './support/browser.ts';
 import { settled } from './support/disk.ts';
 import { pdf } from './support/scores.ts';
@@ -182,4 +183,24 @@ test('a tap that slides still turns, and a gig left by Back resumes', async ({ a
   await app.exit();
   await app.play('Gigs', 'Gig');
   await app.shows('red');
+});
+
+test('a gig resumes after the app is closed, but not the next day', async ({ app, page }) => {
+  await app.createGig({ Name: 'Gig' }, ['Three']);
+  await app.play('Gigs', 'Gig');
+  await app.press('ArrowRight', 2);
+  await app.shows('green');
+  await page.close();
+
+  for (const [hoursLater, colour] of [
+    [2, 'green'],
+    [20, 'red'],
+  ]) {
+    const again = new App(await page.context().newPage());
+    await again.page.clock.setSystemTime(Date.now() + hoursLater * 3_600_000);
+    await again.page.goto('./');
+    await again.play('Gigs', 'Gig');
+    await again.shows(colour);
+    await again.page.close();
+  }
 });
