@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { NavigationStart, Router } from '@angular/router';
 import { ActionSheetController } from '@ionic/angular/action-sheet-controller';
 import { AlertController } from '@ionic/angular/alert-controller';
 import { ModalController } from '@ionic/angular/modal-controller';
@@ -19,6 +20,14 @@ export class Dialogs {
   private readonly sheets = inject(ActionSheetController);
   private readonly modals = inject(ModalController);
   private readonly toasts = inject(ToastController);
+  private lastToast?: HTMLIonToastElement;
+
+  constructor() {
+    // A toast belongs to its screen. On the next one it would cover a button, or the music.
+    inject(Router).events.subscribe((event) => {
+      if (event instanceof NavigationStart) void this.lastToast?.dismiss();
+    });
+  }
 
   async confirm({ header, message, yes, no = 'Cancel', destructive }: Question): Promise<boolean> {
     const role = destructive ? 'destructive' : 'confirm';
@@ -48,7 +57,7 @@ export class Dialogs {
   async toast(message: string): Promise<void> {
     // Above the buttons at the foot of Home, if that is the screen.
     const positionAnchor = document.querySelector('footer') ?? undefined;
-    const toast = await this.toasts.create({ message, duration: 2500, positionAnchor });
-    await toast.present();
+    this.lastToast = await this.toasts.create({ message, duration: 2500, positionAnchor });
+    await this.lastToast.present();
   }
 }
