@@ -57,6 +57,23 @@ header .muted {
   font-variant-numeric: tabular-nums;
 }
 
+/* With the tools beside the title, these would float mid-screen once the tools have faded. */
+@media (width > 600px) {
+  header .two-lines,
+  app-beat-flash {
+    order: 2;
+  }
+
+  .key {
+    order: 1;
+  }
+
+  .key,
+  .position {
+    margin-inline: 0 8px;
+  }
+}
+
 main {
   position: relative;
   grid-area: sheet;

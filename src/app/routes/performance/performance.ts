@@ -82,7 +82,8 @@ export class Performance {
     const shown = shownPages(this.playhead.position(), song.pages.length, twoUp).map(
       (s) => s.page + 1,
     );
-    const pages = song.pages.length > 1 ? `Page ${shown.join('–')} of ${song.pages.length}` : '';
+    const noun = shown.length > 1 ? 'Pages' : 'Page';
+    const pages = song.pages.length > 1 ? `${noun} ${shown.join('–')} of ${song.pages.length}` : '';
     const percent = Math.round(zoom * 100);
     return [
       pages,
