@@ -43,6 +43,17 @@ test('a remapped pedal works after a restart, and Reset restores the arrows', as
   await expect(keys(app, 'Next')).toHaveText(['Right', 'Down', 'Page Down']);
 });
 
+test('a change made while another is being saved does not undo it', async ({ app, page }) => {
+  await app.button('Settings').click();
+  await page.evaluate(() => {
+    navigator.locks.request('settings', () => new Promise((done) => (window.release = done)));
+  });
+  await app.button('Remove Right').click();
+  await app.button('Remove Down').click();
+  await page.evaluate(() => window.release());
+  await expect(keys(app, 'Next')).toHaveText(['Page Down']);
+});
+
 test('the default accidental applies to new songs only', async ({ app, page }) => {
   await app.importSong('ChordPro file', chart('Old', '[C]la'));
   await app.button('Settings').click();

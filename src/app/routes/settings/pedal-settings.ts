@@ -68,7 +68,8 @@ export class PedalSettings {
   private page = 1;
 
   readonly keys = input.required<PedalKeys>();
-  readonly changed = output<PedalKeys>();
+  /** A change rather than its result, because `keys` lags while an earlier one is being saved. */
+  readonly changed = output<(keys: PedalKeys) => PedalKeys>();
 
   protected readonly directions = ['next', 'back'] as const;
   protected readonly names = NAMES;
@@ -86,19 +87,19 @@ export class PedalSettings {
   }
 
   protected remove(key: string): void {
-    this.changed.emit(withoutKey(this.keys(), key));
+    this.changed.emit((keys) => withoutKey(keys, key));
   }
 
   protected reset(): void {
     this.learning.set(null);
-    this.changed.emit(DEFAULT_PEDAL_KEYS);
+    this.changed.emit(() => DEFAULT_PEDAL_KEYS);
   }
 
   private press(does: Direction | null, key: string): void {
     const learning = this.learning();
     if (learning) {
       this.learning.set(null);
-      this.changed.emit(withKey(this.keys(), learning, key));
+      this.changed.emit((keys) => withKey(keys, learning, key));
       const moved = does && does !== learning ? `, and no longer ${NAMES[does]}` : '';
       this.heard.set(`${keyLabel(key)} is now ${NAMES[learning]}${moved}. Press it to try.`);
     } else if (does) {

@@ -11,7 +11,7 @@
     <app-pedal-settings
       class="stack"
       [keys]="store.value().pedalKeys"
-      (changed)="change({ pedalKeys: $event })"
+      (changed)="changeKeys($event)"
     />
 
     <h2 class="section-head" id="accidental">Default accidental</h2>
@@ -23,7 +23,7 @@
             type="radio"
             name="accidental"
             [checked]="store.value().defaultAccidental === accidental.value"
-            (change)="change({ defaultAccidental: accidental.value })"
+            (change)="chooseAccidental(accidental.value)"
           />
           {{ accidental.label }}
         </label>

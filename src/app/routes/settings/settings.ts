@@ -1,4 +1,5 @@
 import { Component, inject, signal } from '@angular/core';
+import type { PedalKeys } from '../../models/pedal';
 import type { Problem } from '../../models/problem';
 import type { Settings } from '../../models/settings';
 import type { Accidental } from '../../models/song';
@@ -23,7 +24,15 @@ export class SettingsScreen {
     { value: 'flat', label: 'Flats' },
   ];
 
-  protected async change(fields: Partial<Settings>): Promise<void> {
-    this.problem.set(await this.store.change((settings) => ({ ...settings, ...fields })));
+  protected changeKeys(apply: (keys: PedalKeys) => PedalKeys): Promise<void> {
+    return this.change((settings) => ({ ...settings, pedalKeys: apply(settings.pedalKeys) }));
+  }
+
+  protected chooseAccidental(defaultAccidental: Accidental): Promise<void> {
+    return this.change((settings) => ({ ...settings, defaultAccidental }));
+  }
+
+  private async change(apply: (settings: Settings) => Settings): Promise<void> {
+    this.problem.set(await this.store.change(apply));
   }
 }
