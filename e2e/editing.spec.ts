@@ -89,7 +89,7 @@ test('a setlist is dragged into order, and its duplicate is independent', async 
   ]);
 
   await app.edit('Gigs', 'Spring');
-  expect(await order(app)).toEqual(['Waltz', 'Set break', 'Étude', 'Étude']);
+  await expect.poll(() => order(app)).toEqual(['Waltz', 'Set break', 'Étude', 'Étude']);
   await app.button('Delete gig').click();
   await app.answer('Delete');
   await expect(page.getByRole('listitem')).toHaveText([/Spring \(copy\)/]);

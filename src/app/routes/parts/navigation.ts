@@ -1,5 +1,5 @@
 import { Location } from '@angular/common';
-import { inject, Injectable, signal } from '@angular/core';
+import { ApplicationRef, inject, Injectable, signal } from '@angular/core';
 import { NavigationEnd, Router } from '@angular/router';
 
 /** Every screen is one step from Home, which is found as it was left. */
@@ -14,12 +14,15 @@ export class Navigation {
   readonly homeScroll = { gigs: 0, songs: 0 };
 
   constructor() {
+    const app = inject(ApplicationRef);
     let atHome = false;
     this.router.events.subscribe((event) => {
       if (!(event instanceof NavigationEnd)) return;
       const wasAtHome = atHome;
       atHome = event.urlAfterRedirects === '/';
       this.homeIsBehind = !atHome && (wasAtHome || this.homeIsBehind);
+      // The new screen is in the document already, and would drop a tap until it is rendered.
+      app.tick();
     });
   }
 
