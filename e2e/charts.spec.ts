@@ -92,6 +92,7 @@ test('a chart of nearly 1 MB is edited in parts and read to its end', async ({ a
 
   await app.play('Songs', 'Long');
   await expect(chords(app).first()).toBeVisible();
+  await expect(scroller(app)).not.toHaveAttribute('data-only');
   await scroller(app).evaluate((view) => (view.scrollTop = view.scrollHeight / 2));
   await expect(app.sheet).toContainText(/Line 11\d\d\d /);
   await scroller(app).evaluate((view) => (view.scrollTop = view.scrollHeight));
@@ -251,5 +252,27 @@ test.describe('auto-scroll, on a clock that the test moves', () => {
     await page.reload();
     await app.button('Scroll speed').click();
     await expect(app.text('12:00 top to bottom')).toBeVisible();
+  });
+});
+
+test.describe('while the screen is not redrawn', () => {
+  test.use({ ownClock: true });
+
+  test('a second press scrolls the chart that the first one opened', async ({ app, page }) => {
+    await app.pick('ChordPro file', [
+      chart('Short', 'Just this'),
+      chart('Long', verses(60)),
+      chart('Last', 'The end'),
+    ]);
+    await app.createGig({ Name: 'Gig' }, ['Short', 'Long', 'Last']);
+    await app.play('Gigs', 'Gig');
+    await expect(app.sheet).toHaveText('Just this');
+    await settled(page);
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+    await app.press('ArrowRight');
+    await app.press('PageDown');
+    await page.clock.resume();
+    await expect.poll(async () => (await place(app)).top).toBeGreaterThan(500);
+    await expect(app.position).toHaveText('2/3');
   });
 });

@@ -1,5 +1,6 @@
 import {
   afterNextRender,
+  ApplicationRef,
   Component,
   computed,
   DestroyRef,
@@ -49,6 +50,7 @@ export class Performance {
   private readonly chartView = viewChild(ChartView);
   private readonly inkLayer = viewChild(InkLayer);
   protected readonly tools = viewChild.required(StageTools);
+  private readonly app = inject(ApplicationRef);
   private readonly autoScroll = inject(AutoScroll);
   private readonly views = inject(SongViews);
   /** The touch that pauses auto-scroll does nothing else, wherever it lands. */
@@ -146,6 +148,8 @@ export class Performance {
     this.inkLayer()?.finish();
     this.chartView()?.notePlace();
     this.playhead.turn(direction);
+    // The next press may be queued behind this one, and must measure the chart that this one opens.
+    this.app.tick();
   }
 
   private measure(): void {
