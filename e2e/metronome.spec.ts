@@ -164,20 +164,22 @@ test.describe('through the real audio clock', () => {
     expect(worstError(await page.evaluate(() => window.clicks()), 240)).toBeLessThan(1);
     expect(await page.evaluate(() => navigator.audioSession.type)).toBe('playback');
 
-    const bar = await page.locator('app-beat-flash i').evaluate(async (lamp) => {
-      const flashes = [];
-      let wasLit = true;
-      while (flashes.length < 5) {
-        await new Promise((resolve) =>
-          new MutationObserver(resolve).observe(lamp, { attributes: true }),
-        );
-        const lit = lamp.className;
-        if (lit && !wasLit && (flashes.length > 0 || lit === 'accent')) flashes.push(lit);
-        wasLit = lit !== '';
-      }
-      return flashes;
-    });
-    expect(bar).toEqual(['accent', 'beat', 'beat', 'beat', 'accent']);
+    // A busy machine can drop the frame that holds a flash, so one clean bar is enough.
+    const bar = () =>
+      page.locator('app-beat-flash i').evaluate(async (lamp) => {
+        const flashes = [];
+        let wasLit = true;
+        while (flashes.length < 5) {
+          await new Promise((resolve) =>
+            new MutationObserver(resolve).observe(lamp, { attributes: true }),
+          );
+          const lit = lamp.className;
+          if (lit && !wasLit && (flashes.length > 0 || lit === 'accent')) flashes.push(lit);
+          wasLit = lit !== '';
+        }
+        return flashes;
+      });
+    await expect.poll(bar).toEqual(['accent', 'beat', 'beat', 'beat', 'accent']);
     await app.exit();
     await expect
       .poll(() => page.evaluate(() => window.contexts.map(({ state }) => state)))

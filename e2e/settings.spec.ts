@@ -46,7 +46,8 @@ test('a remapped pedal works after a restart, and Reset restores the arrows', as
 test('a change made while another is being saved does not undo it', async ({ app, page }) => {
   await app.button('Settings').click();
   await page.evaluate(() => {
-    navigator.locks.request('settings', () => new Promise((done) => (window.release = done)));
+    const held = new Promise((resolve) => (window.release = resolve));
+    navigator.locks.request('settings', () => held);
   });
   await app.button('Remove Right').click();
   await app.button('Remove Down').click();

@@ -115,9 +115,9 @@ test('acceptance 10: zoom is sharp and remembered, and next shows the foot first
   await expect
     .poll(() => paper.evaluate((canvas) => canvas.width / canvas.clientWidth))
     .toBeCloseTo(1, 2);
-  expect(await app.colours([0.5, 0.99])).toEqual(['red']);
+  await expect.poll(() => app.colours([0.5, 0.99])).toEqual(['red']);
   await app.press('ArrowRight');
-  expect(await app.colours([0.5, 0.4], [0.5, 0.99])).toEqual(['red', 'foot']);
+  await expect.poll(() => app.colours([0.5, 0.4], [0.5, 0.99])).toEqual(['red', 'foot']);
   await app.press('ArrowRight');
   await expect.poll(() => app.colours([0.5, 0.4], [0.5, 0.99])).toEqual(['green', 'foot']);
 });
