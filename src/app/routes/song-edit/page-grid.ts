@@ -39,7 +39,7 @@ import { Thumbnail } from './thumbnail';
                 class="icon-button"
                 [attr.aria-label]="'Delete page ' + number"
                 [disabled]="$count === 1"
-                (click)="remove($index)"
+                (click)="remove(page)"
               >
                 <ion-icon name="trash" aria-hidden="true" />
               </button>
@@ -101,7 +101,7 @@ export class PageGrid {
     this.pages.update((pages) => moved(pages, from, to));
   }
 
-  protected remove(index: number): void {
-    this.pages.update((pages) => pages.toSpliced(index, 1));
+  protected remove(page: Page): void {
+    this.pages.update((pages) => pages.filter((other) => other !== page));
   }
 }
