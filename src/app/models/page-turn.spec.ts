@@ -40,6 +40,7 @@ describe('next', () => {
     ['landscape, short songs', [2, 1, 3], { landscape: true }, 'A1|2 B1 C1|2 C3|2'],
     ['the foot comes first', [2], { overflow: 0.5 }, 'A1 A1@100 A2/1@100 A2 A2@100'],
     ['a long scroll', [1, 1], { overflow: 2 }, 'A1 A1@40 A1@80 A1@100 B1 B1@40 B1@80 B1@100'],
+    ['no press for a margin', [1, 1], { overflow: 1.65 }, 'A1 A1@48 A1@100 B1 B1@48 B1@100'],
     [
       'both feet of a spread',
       [3],

@@ -26,6 +26,8 @@ export const START: Position = { slot: 0, page: 0, half: false, scroll: 0 };
 const SCROLL_STEP = 0.8;
 /** A few pixels, in screen heights. No press is spent on less. */
 const SLACK = 0.005;
+/** The last step goes this much further to reach the foot, rather than leave a press for a margin. */
+const STRETCH = 0.105;
 
 /** The scroll position after one press, or null when the page has no more to show that way. */
 function scrolled(scroll: number, overflow: number, direction: Direction): number | null {
@@ -33,11 +35,11 @@ function scrolled(scroll: number, overflow: number, direction: Direction): numbe
   const atFoot = overflow - offset <= SLACK;
   if (direction === 'next') {
     if (atFoot) return null;
-    return overflow - offset - SCROLL_STEP <= SLACK ? 1 : (offset + SCROLL_STEP) / overflow;
+    return overflow - offset - SCROLL_STEP <= STRETCH ? 1 : (offset + SCROLL_STEP) / overflow;
   }
   if (offset <= SLACK) return null;
-  // The step that reached the foot was a short one, and back undoes just that.
-  const lastStop = (Math.ceil((overflow - SLACK) / SCROLL_STEP) - 1) * SCROLL_STEP;
+  // The step that reached the foot was shorter or longer than the rest, and back undoes just that.
+  const lastStop = (Math.ceil((overflow - STRETCH) / SCROLL_STEP) - 1) * SCROLL_STEP;
   const target = atFoot ? lastStop : offset - SCROLL_STEP;
   return target <= SLACK ? 0 : target / overflow;
 }

@@ -105,7 +105,7 @@ export class ChartView {
     // Laying out a whole song takes two frames, so the end that the player arrives at goes first.
     const { scroll } = this.playhead.position();
     if (scroll === 0 || scroll === 1) this.host.dataset['only'] = scroll === 0 ? 'top' : 'end';
-    this.playhead.chartOverflow = () => this.overflow();
+    this.playhead.chartOverflow = () => this.range() / (this.host.clientHeight || 1);
     afterRenderEffect(() => {
       this.layout();
       this.show(this.playhead.position().scroll);
@@ -141,12 +141,6 @@ export class ChartView {
   private range(): number {
     const hidden = this.content().nativeElement.offsetHeight - this.host.clientHeight;
     return hidden > FOOT_PX ? hidden : 0;
-  }
-
-  /** Without the margin, but never so little that the pedal would pass over a chart that scrolls. */
-  private overflow(): number {
-    const range = this.range();
-    return Math.max(range - FOOT_PX, range / 2) / (this.host.clientHeight || 1);
   }
 
   /** A scroller moves in whole pixels, so the rest of a slow scroll is a translation. */
