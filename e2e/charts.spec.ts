@@ -128,6 +128,20 @@ test('on a phone, chords never overlap or leave the screen at any zoom', async (
   }
 });
 
+test('right-to-left lyrics keep their order, with each chord over its word', async ({
+  app,
+  page,
+}) => {
+  await app.importSong('ChordPro file', chart('Song', '[Am]אחת שתיים [G]שלוש ארבע [C#]חמש'));
+  await app.play('Songs', 'Song');
+  await expect(chords(app)).toHaveText(['Am', 'G', 'C#']);
+  const rightEdges = (parts) =>
+    parts.evaluateAll((all) => all.map((part) => Math.round(part.getBoundingClientRect().right)));
+  const words = await rightEdges(page.locator('.word'));
+  expect(words).toEqual(words.toSorted((a, b) => b - a));
+  expect(await rightEdges(chords(app))).toEqual([words[0], words[2], words[4]]);
+});
+
 test('a mixed gig plays through in both directions', async ({ app }) => {
   await app.importSong('PDF file', await pdf('Score', ['red']));
   await app.importSong('Photo library', photo('green'), { Title: 'Photo' });

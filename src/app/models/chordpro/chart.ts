@@ -40,6 +40,20 @@ export function bracketText({ text, chords }: Bracket, transposition: Transposit
   return chords ? transposeChords(chords, transposition) : text.replace(/^\*/, '');
 }
 
+const RIGHT_TO_LEFT = /[\p{Script=Hebrew}\p{Script=Arabic}\p{Script=Syriac}\p{Script=Thaana}]/u;
+
+/** A row runs the way of its first letter. Its chords do not count, and tablature is as typed. */
+export function readsRightToLeft({ kind, words }: Row): boolean {
+  if (kind === 'tab' || kind === 'grid') return false;
+  for (const word of words) {
+    for (const { text } of word) {
+      const letter = /\p{L}/u.exec(text);
+      if (letter) return RIGHT_TO_LEFT.test(letter[0]);
+    }
+  }
+  return false;
+}
+
 /** A run of rows that is laid out in one go. */
 export interface Block {
   /** The index of its first row in the chart. */

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { passSeconds, steppedSpeed } from './auto-scroll';
-import { blocksOf, bracketText } from './chart';
+import { blocksOf, bracketText, readsRightToLeft } from './chart';
 import { decodeChart } from './chart-file';
 import { followDetails } from './details';
 import { parseChart } from './parse';
@@ -188,6 +188,9 @@ test.each([
   ['[Cmaj7]a[D]gain', 'a-gain'],
   ['[C]é[D][Em]té', 'é-té'],
   ['[C]sun-[D]set', 'sun-set'],
+  ["[C]o'[D]er", "o'-er"],
+  ['[C]De[D]\u00ado', 'De-\u00ado'],
+  ['[C]我[D]们', '我们'],
   ['[C][D]word', 'word'],
   ['[C]end[D]', 'end'],
   ['[C]end[D], then', 'end, then'],
@@ -197,4 +200,15 @@ test.each([
     word.map(({ text }, index) => text + (endsMidWord(word, index) ? '-' : '')),
   );
   expect(shown.join('')).toBe(expected);
+});
+
+test.each([
+  ['[Am]אחת [G]שתיים', true],
+  ['1. [Am]واحد one', true],
+  ['{c: לאט}', true],
+  ['[Am]one אחת', false],
+  ['[Am] [G]', false],
+  ['{sot}\nאחת', false],
+])('%s reads right to left: %s', (line, expected) => {
+  expect(readsRightToLeft(parseChart(line).rows.at(-1))).toBe(expected);
 });

@@ -5,6 +5,10 @@ const BRACKET = /\[([^[\]]{0,200})\]/;
 const PIECE = /[^ \t]{1,200}[ \t]{0,200}|[ \t]{1,200}/gu;
 const MAX_SEGMENTS = 20;
 
+// U+00AD is a soft hyphen, which songbooks put between syllables.
+const WORD_SO_FAR = /\p{LC}[\p{M}'’\u00ad]*$/u;
+const WORD_GOES_ON = /^['’\u00ad]*\p{LC}/u;
+
 export type BracketReader = (text: string) => Bracket;
 
 function endsInSpace({ text }: Segment): boolean {
@@ -50,10 +54,10 @@ export function lyricWords(line: string, read: BracketReader): Word[] {
   return words;
 }
 
-/** Whether a segment stops between two letters, so that a gap after it needs a hyphen. */
+/** Whether a gap after this segment needs a hyphen. Scripts without capitals use none. */
 export function endsMidWord(word: Word, index: number): boolean {
   const next = word.find(({ text }, other) => other > index && text !== '');
-  return !!next && /^\p{L}/u.test(next.text) && /[\p{L}\p{M}]$/u.test(word[index]?.text ?? '');
+  return !!next && WORD_GOES_ON.test(next.text) && WORD_SO_FAR.test(word[index]?.text ?? '');
 }
 
 /** In a grid, chords stand between the bar lines without brackets. */

@@ -11,6 +11,7 @@ import {
   type Block,
   type Bracket,
   bracketText,
+  readsRightToLeft,
   type Row,
   type Word,
 } from '../../models/chordpro/chart';
@@ -49,7 +50,9 @@ function buildRow(row: Row): BuiltRow {
   const nodes: BracketNodes = [];
   const className = `row ${row.kind}${row.chorus ? ' chorus' : ''}`;
   const words = row.words.map((word) => wordElement(word, nodes));
-  return { row, nodes, element: element('div', className, ...words) };
+  const line = element('div', className, ...words);
+  if (readsRightToLeft(row)) line.dir = 'rtl';
+  return { row, nodes, element: line };
 }
 
 /** An edit leaves most rows as they were, and those keep their elements. */

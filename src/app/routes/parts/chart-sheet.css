@@ -99,6 +99,16 @@ app-chart-sheet {
     margin: 0.1em 0.35em -0.1em 0;
   }
 
+  [dir='rtl'] :is(.chord, .remark) {
+    unicode-bidi: isolate;
+    direction: ltr;
+  }
+
+  .lyrics[dir='rtl'] :is(.chord, .remark) {
+    margin-right: 0;
+    margin-left: 0.35em;
+  }
+
   .chords :is(.chord, .remark) {
     margin-inline-end: 0.5em;
   }
