@@ -2,6 +2,7 @@ import type { Library } from './library';
 import { pageId, type Song } from './song';
 
 export const LIBRARY_NAME = 'library';
+export const BOOKMARK_PATH = 'bookmark.json';
 export const PENDING_FOLDER = 'pending';
 
 export function copyPaths(name: string): readonly [string, string] {

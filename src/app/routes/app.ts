@@ -6,6 +6,7 @@ import { Billing } from '../services/billing/billing';
 import { OpenDraft } from '../services/import/open-draft';
 import { ParkedScan } from '../services/import/parked-scan';
 import { PagePreparer } from '../services/pages/page-preparer';
+import { Bookmark } from '../services/stage/bookmark';
 import { LibraryStore } from '../services/storage/library-store';
 import { SettingsStore } from '../services/storage/settings-store';
 import { registerIcons } from './icons';
@@ -48,6 +49,7 @@ export class App {
     void this.store.open();
     void inject(SettingsStore).load();
     registerIcons();
+    inject(Bookmark);
     inject(PagePreparer);
     inject(Billing).watch();
     inject(BackButton).listen(

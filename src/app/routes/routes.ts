@@ -1,5 +1,6 @@
 import { inject } from '@angular/core';
 import type { Routes } from '@angular/router';
+import { Bookmark } from '../services/stage/bookmark';
 import { GigEdit } from './gig-edit/gig-edit';
 import { Home } from './home/home';
 import { Dialogs } from './parts/dialogs';
@@ -16,7 +17,11 @@ export const routes: Routes = [
   { path: '', component: Home },
   { path: 'songs/:id', component: SongEdit, canDeactivate },
   { path: 'gigs/:id', component: GigEdit, canDeactivate },
-  { path: 'play/:kind/:id', component: Performance },
+  {
+    path: 'play/:kind/:id',
+    component: Performance,
+    resolve: { bookmark: () => inject(Bookmark).loaded },
+  },
   { path: 'settings', component: SettingsScreen, canDeactivate: [noDialog] },
   { path: '**', redirectTo: '' },
 ];

@@ -1,36 +1,69 @@
-import { Injectable } from '@angular/core';
+import { inject, Injectable } from '@angular/core';
 import * as v from 'valibot';
 import type { Position } from '../../models/page-turn';
+import { BOOKMARK_PATH } from '../../models/stored-paths';
+import { DataFiles } from '../storage/file-store';
 import { parseJson } from '../storage/stored-copy';
 
-const KEY = 'bookmark';
 /** Longer than any break, and shorter than the time from one night's gig to the next. */
 const KEPT_MS = 3 * 60 * 60 * 1000;
+/** The file is written this long after a move, so that no turn waits for it. */
+const WRITE_AFTER_MS = 500;
+
 const Index = v.pipe(v.number(), v.integer(), v.minValue(0));
-const BookmarkSchema = v.object({
+const PlaceSchema = v.object({
   performance: v.string(),
   time: v.number(),
-  at: v.object({ slot: Index, page: Index, half: v.boolean(), scroll: v.number() }),
+  at: v.nullable(v.object({ slot: Index, page: Index, half: v.boolean(), scroll: v.number() })),
 });
+type Place = v.InferOutput<typeof PlaceSchema>;
 
-/** The place in a running performance. It outlives the app, which a phone may close in a break. */
+/**
+ * The place in a running performance. The tab's session holds it at once, for a reload. A file
+ * holds it for when the app is killed: `localStorage` can take a minute to reach the disk.
+ */
 @Injectable({ providedIn: 'root' })
 export class Bookmark {
+  private readonly files = inject(DataFiles);
+  private place: Place | null = null;
+  private timer?: number;
+
+  /** `read` knows the stored place once this has resolved. */
+  readonly loaded = this.load();
+
   read(performance: string): Position | null {
-    const stored = parseJson(localStorage.getItem(KEY) ?? '');
-    if (!v.is(BookmarkSchema, stored) || stored.performance !== performance) return null;
-    return Date.now() - stored.time < KEPT_MS ? stored.at : null;
+    const { place } = this;
+    return place?.performance === performance && Date.now() - place.time < KEPT_MS
+      ? place.at
+      : null;
   }
 
-  write(performance: string, at: Position): void {
+  /** Null forgets the place. The page must turn even if it cannot be kept, so nothing is thrown. */
+  write(performance: string, at: Position | null): void {
+    this.place = { performance, time: Date.now(), at };
+    this.timer ??= setTimeout(() => void this.save().catch(() => null), WRITE_AFTER_MS);
     try {
-      localStorage.setItem(KEY, JSON.stringify({ performance, time: Date.now(), at }));
+      sessionStorage.setItem(BOOKMARK_PATH, JSON.stringify(this.place));
     } catch {
-      // The page must turn even if the place cannot be kept.
+      // The file may still hold it.
     }
   }
 
-  clear(): void {
-    localStorage.removeItem(KEY);
+  private async save(): Promise<void> {
+    await navigator.locks.request(BOOKMARK_PATH, () => {
+      this.timer = undefined;
+      return this.files.write(BOOKMARK_PATH, new Blob([JSON.stringify(this.place)]));
+    });
+  }
+
+  private async load(): Promise<void> {
+    try {
+      const text =
+        sessionStorage.getItem(BOOKMARK_PATH) ??
+        (await (await this.files.read(BOOKMARK_PATH))?.text());
+      this.place = v.parse(PlaceSchema, parseJson(text ?? ''));
+    } catch {
+      // Without a readable place, a gig starts at its beginning.
+    }
   }
 }

@@ -58,8 +58,8 @@ export class Playhead {
   }
 
   forgetPlace(): void {
+    if (this.performance) this.bookmark.write(this.performance, null);
     this.performance = '';
-    this.bookmark.clear();
   }
 
   turn(direction: Direction): void {
