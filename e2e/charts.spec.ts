@@ -100,6 +100,24 @@ test('a chart of nearly 1 MB is edited in parts and read to its end', async ({ a
   expect(await chords(app).count()).toBeLessThan(5000);
 });
 
+test('after a paste that is cut into parts, typing goes on where it ended', async ({
+  app,
+  page,
+}) => {
+  await app.pick('ChordPro file', chart('Song', 'The end'));
+  await app.field('ChordPro text').press('Control+Home');
+  await app.field('ChordPro text').evaluate(
+    (box, pasted) => {
+      box.setRangeText(pasted, 0, 0, 'end');
+      box.dispatchEvent(new Event('input'));
+    },
+    `${verses(2000)}\n`,
+  );
+  await expect(app.text('Part 3 of 3')).toBeVisible();
+  await page.keyboard.type('Typed. ');
+  await expect(app.field('ChordPro text')).toHaveValue(/Line 2000 .*\nTyped\. The end$/);
+});
+
 test('on a phone, chords never overlap or leave the screen at any zoom', async ({ app, page }) => {
   await page.setViewportSize(PHONE);
   const text =

@@ -15,3 +15,16 @@ export function textParts(text: string): string[] {
   }
   return [...parts, text.slice(start)];
 }
+
+/** The part that holds a place in the whole text, and the place within it. */
+export function placeInParts(
+  parts: readonly string[],
+  place: number,
+): { part: number; offset: number } {
+  let offset = place;
+  for (const [part, { length }] of parts.entries()) {
+    if (offset <= length) return { part, offset };
+    offset -= length;
+  }
+  return { part: 0, offset: 0 };
+}

@@ -32,7 +32,7 @@
           spellcheck="false"
           [placeholder]="example"
           [value]="part()"
-          (input)="type(shown, text.value)"
+          (input)="type(shown, text)"
         ></textarea>
       }
     </div>

@@ -1,16 +1,20 @@
 import {
+  afterNextRender,
   Component,
   computed,
+  type ElementRef,
   inject,
+  Injector,
   input,
   model,
   type OnInit,
   output,
   signal,
+  viewChild,
 } from '@angular/core';
 import { followDetails } from '../../models/chordpro/details';
 import { parseChart } from '../../models/chordpro/parse';
-import { textParts } from '../../models/chordpro/text-parts';
+import { placeInParts, textParts } from '../../models/chordpro/text-parts';
 import { type SongForm, songForm } from '../../models/song';
 import { SongFiles } from '../../services/storage/song-files';
 import { ChartSheet } from '../parts/chart-sheet';
@@ -24,6 +28,8 @@ import { ChartSheet } from '../parts/chart-sheet';
 })
 export class ChartEditor implements OnInit {
   private readonly files = inject(SongFiles);
+  private readonly injector = inject(Injector);
+  private readonly box = viewChild<ElementRef<HTMLTextAreaElement>>('text');
   private original = '';
   private said?: SongForm;
 
@@ -52,18 +58,33 @@ export class ChartEditor implements OnInit {
       .then(() => this.parts.set(textParts(this.original)));
   }
 
-  protected type(index: number, text: string): void {
+  protected type(index: number, { value: text, selectionEnd }: HTMLTextAreaElement): void {
     const said = this.index() === 0 ? (this.said ?? songForm(this.preview().details)) : null;
     // Typing never moves a boundary under the caret. Only a large paste is cut up again.
     const pieces = textParts(text);
     this.parts.update((parts) =>
       parts.toSpliced(index, 1, ...(pieces.length > 2 ? pieces : [text])),
     );
+    if (pieces.length > 2) this.followCaret(index, pieces, selectionEnd);
     const whole = this.parts().join('');
     this.edited.emit(whole === this.original ? null : whole);
     if (!said) return;
     const followed = followDetails(this.fields(), said, this.preview().details);
     this.said = followed.said;
     this.fields.set(followed.form);
+  }
+
+  /** After a large paste, typing goes on where the paste ended. */
+  private followCaret(first: number, pieces: readonly string[], caret: number): void {
+    const { part, offset } = placeInParts(pieces, caret);
+    this.index.set(first + part);
+    afterNextRender(
+      () => {
+        const box = this.box()?.nativeElement;
+        box?.setSelectionRange(offset, offset);
+        box?.focus();
+      },
+      { injector: this.injector },
+    );
   }
 }
