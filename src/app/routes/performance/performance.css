@@ -40,12 +40,14 @@ header .muted {
 }
 
 .key {
+  flex: none;
   max-width: 30%;
   padding: 2px 8px;
   overflow: hidden;
   background: var(--raised);
   font-size: 18px;
   font-weight: 800;
+  text-overflow: ellipsis;
   white-space: nowrap;
 }
 
@@ -59,17 +61,18 @@ header .muted {
 
 /* With the tools beside the title, these would float mid-screen once the tools have faded. */
 @media (width > 600px) {
-  header .two-lines,
-  app-beat-flash {
+  header .two-lines {
     order: 2;
   }
 
-  .key {
+  .key,
+  app-beat-flash {
     order: 1;
   }
 
   .key,
-  .position {
+  .position,
+  app-beat-flash {
     margin-inline: 0 8px;
   }
 }

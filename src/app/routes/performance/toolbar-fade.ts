@@ -32,7 +32,7 @@ export class ToolbarFade {
   }
 }
 
-/** A part of the toolbar that fades. A touch on it while faded only brings it back. */
+/** A part of the toolbar that fades. A touch on it once it has gone only brings it back. */
 @Directive({
   selector: '[appFading]',
   host: {
@@ -45,6 +45,7 @@ export class ToolbarFade {
 })
 export class Fading {
   protected readonly fade = inject(ToolbarFade);
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private unseen = false;
 
   constructor() {
@@ -52,15 +53,11 @@ export class Fading {
       if (this.unseen) event.stopPropagation();
       this.unseen = false;
     };
-    inject<ElementRef<HTMLElement>>(ElementRef).nativeElement.addEventListener(
-      'click',
-      swallow,
-      true,
-    );
+    this.host.addEventListener('click', swallow, true);
   }
 
   protected press(event: PointerEvent): void {
-    this.unseen = this.fade.faded() && event.pointerType !== 'mouse';
+    this.unseen = event.pointerType !== 'mouse' && getComputedStyle(this.host).opacity === '0';
     this.fade.wake();
   }
 }
