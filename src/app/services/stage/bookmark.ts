@@ -18,6 +18,11 @@ const PlaceSchema = v.object({
 });
 type Place = v.InferOutput<typeof PlaceSchema>;
 
+function parsePlace(text?: string | null): Place | null {
+  const stored = parseJson(text ?? '');
+  return v.is(PlaceSchema, stored) ? stored : null;
+}
+
 /**
  * The place in a running performance. The tab's session holds it at once, for a reload. A file
  * holds it for when the app is killed: `localStorage` can take a minute to reach the disk.
@@ -58,10 +63,10 @@ export class Bookmark {
 
   private async load(): Promise<void> {
     try {
-      const text =
-        sessionStorage.getItem(BOOKMARK_PATH) ??
-        (await (await this.files.read(BOOKMARK_PATH))?.text());
-      this.place = v.parse(PlaceSchema, parseJson(text ?? ''));
+      this.place = parsePlace(sessionStorage.getItem(BOOKMARK_PATH));
+      const filed = parsePlace(await (await this.files.read(BOOKMARK_PATH))?.text());
+      // A tab that is restored after a crash may bring back an older session.
+      if (filed && filed.time > (this.place?.time ?? 0)) this.place = filed;
     } catch {
       // Without a readable place, a gig starts at its beginning.
     }
