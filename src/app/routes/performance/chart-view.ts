@@ -72,7 +72,7 @@ const FOOT_PX = 24;
     role: 'region',
     tabindex: '0',
     'aria-label': 'Chart',
-    '(scroll)': 'notePlace()',
+    '(scroll)': 'scrolled()',
   },
 })
 export class ChartView {
@@ -130,6 +130,11 @@ export class ChartView {
     if (resized || (now.top === this.known.top && now.range === this.known.range)) return;
     this.known = { ...this.known, ...now };
     if (now.range > 0) this.playhead.scrollTo(clamp(now.top / now.range, 0, 1));
+  }
+
+  /** The scroll to the end on arrival must not bring the rest of the song into the first frame. */
+  protected scrolled(): void {
+    if (!this.host.dataset['only']) this.notePlace();
   }
 
   private layOutRest(): void {
