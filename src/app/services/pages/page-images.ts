@@ -10,6 +10,7 @@ import { BACKGROUND, type Demand, RenderQueue } from './render-queue';
 
 /** Longer than a tap. */
 const EXPECTED_MS = 1000;
+const AT_ONCE: Demand = { priority: () => 0 };
 
 /** Bitmaps of pages. The caller owns each one, and closes or hands it on. */
 @Injectable({ providedIn: 'root' })
@@ -19,13 +20,15 @@ export class PageImages {
   private readonly pdfs = inject(PdfRenderer);
   private readonly tools = inject(ImageTools);
   private readonly queue = new RenderQueue();
+  /** Decodes that overlap raise the peak of memory, so they take turns too, apart from rendering. */
+  private readonly decodes = new RenderQueue();
   private readonly box = preparedBox(screen, devicePixelRatio);
   private encoding?: Promise<unknown>;
   private expected?: { readonly name: string; readonly image: Promise<ImageBitmap | null> };
 
   /** Decodes a prepared page that is likely to be asked for in a moment. */
   expect(page: Page): void {
-    const expected = { name: this.nameOf(page), image: this.prepared(page, this.box) };
+    const expected = { name: this.nameOf(page), image: this.prepared(page, this.box, AT_ONCE) };
     this.dropExpected();
     this.expected = expected;
     setTimeout(() => this.expected === expected && this.dropExpected(), EXPECTED_MS);
@@ -33,12 +36,12 @@ export class PageImages {
 
   /** The fastest image that fits the box. It is smaller than the box if the screen is. */
   async quick(page: Page, box: Size, demand: Demand): Promise<ImageBitmap> {
-    if (!isPdfPage(page)) return this.tools.shrink(await this.files.read(page.file), box);
+    if (!isPdfPage(page)) return this.decode(await this.files.read(page.file), box, demand);
     return (
-      (await this.prepared(page, box)) ??
+      (await this.prepared(page, box, demand)) ??
       this.queue.run(demand, async () => {
         // It may have been prepared while this job waited.
-        const ready = await this.prepared(page, box);
+        const ready = await this.prepared(page, box, demand);
         if (ready) return ready;
         const image = await this.render(page, this.box);
         void this.store(page, await createImageBitmap(image));
@@ -95,14 +98,21 @@ export class PageImages {
     return this.cache.put(this.nameOf(page), png);
   }
 
-  private async prepared(page: Page, box: Size): Promise<ImageBitmap | null> {
+  private decode(file: Blob, box: Size, demand: Demand): Promise<ImageBitmap> {
+    return this.decodes.run(demand, () => this.tools.shrink(file, box));
+  }
+
+  private async prepared(page: Page, box: Size, demand: Demand): Promise<ImageBitmap | null> {
     const name = this.nameOf(page);
     const early = this.expected?.name === name ? this.expected.image : null;
     if (early) this.expected = undefined;
     const source = await (early ?? this.cache.get(name));
     try {
+      if (source instanceof Blob) return await this.decode(source, box, demand);
       return source && (await this.tools.shrink(source, box));
     } catch {
+      // Giving up on a page says nothing against its image.
+      demand.signal?.throwIfAborted();
       await this.cache.remove(name);
       return null;
     }
