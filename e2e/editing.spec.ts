@@ -24,7 +24,10 @@ test.beforeEach(async ({ app }) => {
 test('pages of a PDF are reordered and deleted', async ({ app, page }) => {
   await app.edit('Songs', 'Étude');
   await app.button('Delete page 2').click();
-  await app.button('Move page 2 earlier').click();
+  await expect(app.text('3 pages')).toBeVisible();
+  const earlier = await app.button('Move page 2 earlier').elementHandle();
+  await earlier.click();
+  await expect.poll(() => earlier.getAttribute('aria-label')).toBe('Move page 1 earlier');
   await drag(
     page,
     page.getByRole('img', { name: 'Page 3' }),

@@ -156,8 +156,9 @@ test.describe('on a score', () => {
     await app.exit();
     await page.setViewportSize(TABLET);
     await app.edit('Songs', 'Score');
-    await app.button('Move page 2 earlier').click();
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    const earlier = await app.button('Move page 2 earlier').elementHandle();
+    await earlier.click();
+    await expect.poll(() => earlier.getAttribute('aria-label')).toBe('Move page 1 earlier');
     await app.button('Delete page 2').click();
     await app.save();
     await expect.poll(() => listFiles(page, '/DATA/ink')).toHaveLength(2);
