@@ -233,7 +233,7 @@ test.describe('auto-scroll, on a clock that the test moves', () => {
     await app.importSong('ChordPro file', chart('Song', text));
     await app.play('Songs', 'Song');
     await expect(chords(app).first()).toBeVisible();
-    await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 2000);
+    await app.pauseClock(2000);
   }
   async function run(app, seconds) {
     await app.page.clock.runFor(50);
@@ -298,7 +298,7 @@ test.describe('while the screen is not redrawn', () => {
     await app.play('Gigs', 'Gig');
     await expect(app.sheet).toHaveText('Just this');
     await settled(page);
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+    await app.pauseClock(10_000);
     await app.press('ArrowRight');
     await app.press('PageDown');
     await page.clock.resume();

@@ -25,9 +25,7 @@ test('pages of a PDF are reordered and deleted', async ({ app, page }) => {
   await app.edit('Songs', 'Étude');
   await app.button('Delete page 2').click();
   await expect(app.text('3 pages')).toBeVisible();
-  const earlier = await app.button('Move page 2 earlier').elementHandle();
-  await earlier.click();
-  await expect.poll(() => earlier.getAttribute('aria-label')).toBe('Move page 1 earlier');
+  await app.movePageEarlier(2);
   await drag(
     page,
     page.getByRole('img', { name: 'Page 3' }),

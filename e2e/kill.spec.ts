@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { App } from './support/app.ts';
 import { launchOptions, TABLET } from './support/browser.ts';
-import { listFiles, readBytes, readDocument, readText, settled } from './support/disk.ts';
+import { listFiles, readBookmark, readBytes, readDocument, settled } from './support/disk.ts';
 import { chart, pdf, verses } from './support/scores.ts';
 
 const KILLS = Number(process.env.SETLIST_KILLS ?? 8);
@@ -148,9 +148,7 @@ test('a gig reopens at its place after a kill', async ({ baseURL }, info) => {
     await app.createGig({ Name: 'Gig' }, ['Score']);
     await app.play('Gigs', 'Gig');
     await app.press('ArrowRight', 2);
-    await expect
-      .poll(() => readText(app.page, '/DATA/bookmark.json').catch(() => ''))
-      .toContain('"page":1');
+    await expect.poll(() => readBookmark(app.page)).toContain('"page":1');
     await kill();
     ({ app, kill } = await launch(profile, baseURL));
     await app.play('Gigs', 'Gig');

@@ -156,9 +156,7 @@ test.describe('on a score', () => {
     await app.exit();
     await page.setViewportSize(TABLET);
     await app.edit('Songs', 'Score');
-    const earlier = await app.button('Move page 2 earlier').elementHandle();
-    await earlier.click();
-    await expect.poll(() => earlier.getAttribute('aria-label')).toBe('Move page 1 earlier');
+    await app.movePageEarlier(2);
     await app.button('Delete page 2').click();
     await app.save();
     await expect.poll(() => listFiles(page, '/DATA/ink')).toHaveLength(2);
@@ -279,7 +277,7 @@ test.describe('while the screen is not redrawn', () => {
       ['Pen', 'Eraser'].map((name) => app.button(name).boundingBox()),
     );
     const withoutFrames = async ({ x, y }) => {
-      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+      await app.pauseClock(10_000);
       await page.mouse.click(x + 20, y + 20);
       await app.draw(spot);
       await page.clock.resume();

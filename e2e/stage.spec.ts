@@ -1,6 +1,6 @@
 import { App } from './support/app.ts';
 import { sideways, TABLET } from './support/browser.ts';
-import { readText, settled } from './support/disk.ts';
+import { readBookmark, settled } from './support/disk.ts';
 import { pdf } from './support/scores.ts';
 import { expect, test } from './support/test.ts';
 
@@ -190,9 +190,7 @@ test('a gig resumes after the app is closed, but not the next day', async ({ app
   await app.play('Gigs', 'Gig');
   await app.press('ArrowRight', 2);
   await app.shows('green');
-  await expect
-    .poll(() => readText(page, '/DATA/bookmark.json').catch(() => ''))
-    .toContain('"page":1');
+  await expect.poll(() => readBookmark(page)).toContain('"page":1');
   await page.close();
 
   for (const [hoursLater, colour] of [

@@ -32,6 +32,9 @@ export async function listFiles(page, folder) {
 
 export const readText = (page, path) => request(page, 'get', path, true);
 
+/** The text of the stored place in a gig, which is empty until one has been written. */
+export const readBookmark = (page) => readText(page, '/DATA/bookmark.json').catch(() => '');
+
 export const readBytes = async (page, path) => Buffer.from(await request(page, 'get', path));
 
 export const removeFile = (page, path) => request(page, 'delete', path);
